@@ -1,0 +1,108 @@
+import { byCounterparty } from './counterparties';
+import { isCommitment, type Series } from './evidence';
+import { amountGap, groupBy, oldestFirst, type Movement } from './movements';
+import { isOneBeat, rhythmOf } from './rhythm';
+
+type Split = (movements: Movement[]) => Movement[][];
+
+const PAYMENTS: Movement['kind'][] = ['card', 'direct_debit', 'transfer_out'];
+const PRICE_CHANGE_GAP = 0.35;
+const AMOUNT_BAND_GAP = 0.2;
+const DAY_BAND_GAP = 4;
+const LONGEST_MONTH = 31;
+
+/** Ways to tell apart the series at one counterparty, the plainest first. */
+const SPLITS: Split[] = [all => [all], byPrice, byAmountBand, byDayOfMonth];
+
+/** Every recurring payment and income in the history, stopped ones included. */
+export function findSeries(history: Movement[]): Series[] {
+  return [
+    history.filter(({ kind }) => kind === 'transfer_in'),
+    history.filter(({ kind }) => PAYMENTS.includes(kind)),
+  ]
+    .flatMap(byCounterparty)
+    .flatMap(seriesAtCounterparty);
+}
+
+function seriesAtCounterparty(all: Movement[]): Series[] {
+  const found: Series[] = [];
+  let rest = all;
+  for (const split of SPLITS) {
+    for (const movements of rest.length > 1 ? split(rest) : []) {
+      const series = asSeries(movements);
+      if (series && isCommitment(series, rest.length)) {
+        found.push(series);
+        rest = rest.filter(movement => !movements.includes(movement));
+      }
+    }
+  }
+  return found;
+}
+
+function asSeries(movements: Movement[]): Series | undefined {
+  const last = movements.at(-1);
+  const rhythm = movements.length > 1 ? rhythmOf(movements) : undefined;
+  return last && rhythm && { rhythm, movements, last };
+}
+
+/** One group for each price, joined to the price that took over from it on the next beat. */
+function byPrice(movements: Movement[]): Movement[][] {
+  const runs: Series[] = [];
+  for (const group of groupBy(movements, m => m.amountCents).values()) {
+    const earlier = runs.find(run => takesOver(group, run));
+    const run = asSeries(earlier ? [...earlier.movements, ...group] : group);
+    if (run) {
+      runs[earlier ? runs.indexOf(earlier) : runs.length] = run;
+    }
+  }
+  return runs.map(run => run.movements);
+}
+
+function takesOver([first]: Movement[], { rhythm, last }: Series): boolean {
+  return (
+    first !== undefined &&
+    isOneBeat(rhythm, last.daysAgo - first.daysAgo) &&
+    amountGap(last, first) <= PRICE_CHANGE_GAP
+  );
+}
+
+function byAmountBand(movements: Movement[]): Movement[][] {
+  return bands(
+    movements.toSorted((a, b) => a.amountCents - b.amountCents),
+    (a, b) => amountGap(a, b) > AMOUNT_BAND_GAP,
+  );
+}
+
+function byDayOfMonth(movements: Movement[]): Movement[][] {
+  const days = [...groupBy(movements, dayOfMonth)].sort(([a], [b]) => a - b);
+  return bands(
+    days.flatMap(([, sameDay]) => sameDay),
+    (a, b) =>
+      (dayOfMonth(b) - dayOfMonth(a) + LONGEST_MONTH) % LONGEST_MONTH >
+      DAY_BAND_GAP,
+  );
+}
+
+/** Cuts sorted movements wherever neighbours are apart. They form a ring: the 1st follows the 31st. */
+function bands(
+  sorted: Movement[],
+  areApart: (a: Movement, b: Movement) => boolean,
+): Movement[][] {
+  const cuts: number[] = [];
+  sorted.forEach((movement, index) => {
+    if (areApart(sorted.at(index - 1) ?? movement, movement)) {
+      cuts.push(index);
+    }
+  });
+  return cuts.map((cut, index) =>
+    oldestFirst(
+      index + 1 < cuts.length
+        ? sorted.slice(cut, cuts[index + 1])
+        : [...sorted.slice(cut), ...sorted.slice(0, cuts[0])],
+    ),
+  );
+}
+
+function dayOfMonth({ day }: Movement): number {
+  return Number(day.slice(-2));
+}
