@@ -1,0 +1,26 @@
+import { DateTime } from 'luxon';
+import { TERMS } from '@galet/contract/terms';
+
+const HOUR_MS = 3_600_000;
+
+export function inParis(instant: Date): DateTime {
+  return DateTime.fromJSDate(instant, { zone: TERMS.timeZone });
+}
+
+// Zone look-ups are slow, and Paris changes day only on the hour.
+let lastLookUp = { hour: NaN, day: '' };
+
+export function dayOf(instant: Date): string {
+  const hour = Math.floor(instant.getTime() / HOUR_MS);
+  if (hour !== lastLookUp.hour) {
+    lastLookUp = { hour, day: inParis(instant).toFormat('yyyy-MM-dd') };
+  }
+  return lastLookUp.day;
+}
+
+/** The instant when Paris clocks show this day and time. */
+export function instantOf(day: string, hour = 0, minute = 0): Date {
+  return DateTime.fromISO(day, { zone: TERMS.timeZone })
+    .set({ hour, minute })
+    .toJSDate();
+}
