@@ -23,7 +23,7 @@ interface Alignment {
 
 const TITLE =
   /^\s*(m|mr|mrs|ms|miss|mme|mlle|me|dr|pr|prof|monsieur|madame|mademoiselle|docteur|ma[iî]tre)[.\s]+/i;
-const IDEOGRAPH = /\p{Script=Han}/gu;
+const NON_LATIN_LETTER = /(?!\p{Script=Latin})[\p{Lu}\p{Lo}]/gu;
 const MAX_TYPOS = 2;
 const LETTERS_PER_TYPO = 4;
 
@@ -75,6 +75,7 @@ function judge(alignment: Alignment): Verdict {
     return 'no_match';
   }
   return pairs.every(pair => pair.likeness === 'same') &&
+    keepsOrder(alignment) &&
     areMiddleNames(added, typed) &&
     areMiddleNames(omitted, held)
     ? 'match'
@@ -104,6 +105,17 @@ function isTooVague({ pairs, added }: Alignment): boolean {
   }
   const letters = sum(pairs.map(pair => pair.held.text.length));
   return typos > Math.min(MAX_TYPOS, letters / LETTERS_PER_TYPO);
+}
+
+/** The surname may come first, but Anne-Marie is not Marie-Anne. */
+function keepsOrder({ typed, held, pairs, omitted }: Alignment): boolean {
+  const asHeld = held
+    .filter(part => !omitted.includes(part))
+    .map(part => part.text);
+  const asTyped = typed.flatMap(
+    part => pairs.find(pair => pair.typed === part)?.held.text ?? [],
+  );
+  return [...asHeld, ...asHeld].join(' ').includes(asTyped.join(' '));
 }
 
 /** Whether leaving these parts out of the name still names the same person. */
@@ -138,8 +150,13 @@ function typosBetween(typed: NamePart, held: NamePart): number {
 
 /** 王 and 汪 are two families, though both are read Wang. */
 function onlySoundAlike(typed: string, holder: string): boolean {
-  const [typedSigns, heldSigns] = [typed, holder].map(name =>
-    name.match(IDEOGRAPH)?.sort().join(''),
+  const held = nonLatinLetters(holder);
+  return (
+    held.length > 0 &&
+    nonLatinLetters(typed).some(letter => !held.includes(letter))
   );
-  return Boolean(typedSigns && heldSigns) && typedSigns !== heldSigns;
+}
+
+function nonLatinLetters(name: string): string[] {
+  return name.normalize('NFKD').toUpperCase().match(NON_LATIN_LETTER) ?? [];
 }

@@ -16,7 +16,14 @@ const SPELLED_OUT: Record<string, string> = {
   å: 'aa',
   đ: 'dj',
   ђ: 'dj',
+  и: 'y',
+  й: 'i',
+  ου: 'ou',
+  ού: 'ou',
 };
+const SPELLABLE = new RegExp(Object.keys(SPELLED_OUT).join('|'), 'g');
+const APOSTROPHE = /['’‘`´]/g;
+const ARABIC_VOWEL_MARK = /[\u064b-\u0652]/g;
 const PARTICLE =
   /^(al|ben|bin|da|das|de|del|della|den|der|des|di|do|dos|du|el|la|le|saint|ten|ter|van|von|y|zu|jr|sr)$/;
 const GENERATION = /[\s,]+(jr|sr)\.?\s*$/;
@@ -25,14 +32,15 @@ export function nameParts(name: string): NamePart[] {
   return name
     .normalize('NFC')
     .toLowerCase()
-    .replace(/['’‘`´]/g, '')
+    .replace(APOSTROPHE, '')
+    .replace(ARABIC_VOWEL_MARK, '')
     .replace(GENERATION, '-$1')
     .split(/[\s,]+/)
     .flatMap((written, word) =>
       written.split(/[^\p{L}\p{M}\p{N}]+/u).map(part => ({
         text: lettersOf(part),
         spelledOut: lettersOf(
-          part.replace(/./gu, letter => SPELLED_OUT[letter] ?? letter),
+          part.replace(SPELLABLE, letters => SPELLED_OUT[letters] ?? letters),
         ),
         word,
       })),

@@ -31,7 +31,7 @@ const NEAREST_SIGN: Record<string, string> = {
  */
 export function toSepaText(text: string, maxLength: number): string {
   const typed = tidyLine(text);
-  const sendable = transliterate(typed.replace(EMOJI, ' '))
+  const sendable = transliterate(typed.replace(EMOJI, ' ').replaceAll('°', 'o'))
     .replace(OUTSIDE_SEPA, sign => NEAREST_SIGN[sign] ?? ' ')
     .replace(/([ /])\1+/g, '$1')
     .replace(/^[ /]+/, '')
