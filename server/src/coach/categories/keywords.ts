@@ -5,7 +5,7 @@ export const KEYWORDS = categoryTable(
   {
     groceries: `aldi, alimentation, auchan, bakery, biocoop, boucherie,
       boulangerie, carrefour, caviste, charcuterie, chocolatier, chronodrive,
-      coccinelle, colruyt, courses, delhaize, e leclerc, edeka, epicerie,
+      coccinelle, colruyt, courses, delhaize, edeka, epicerie,
       fournil, franprix, fromagerie, geant casino, grand frais, groceries,
       grocery, hello fresh, hyper u, hypermarche, intermarche, la vie claire,
       leader price, lidl, marie blachere, mercadona, migros, monop, monoprix,
@@ -27,8 +27,8 @@ export const KEYWORDS = categoryTable(
       airways, best western, booking com, campanile, camping, center parcs,
       club med, easyjet, europcar, eurostar, expedia, gite, gites, hertz,
       hilton, holiday, hostel, hotel, hotels, ibis, klm, kyriad, lufthansa,
-      marriott, novotel, ryanair, sixt, transavia, vacances, volotea, voyage,
-      voyages, vueling`,
+      marriott, novotel, rent a car, ryanair, sixt, transavia, vacances,
+      volotea, voyage, voyages, vueling`,
     shopping: `adidas, aliexpress, amazon, amzn, apple store, asos, back market,
       bershka, bijouterie, brico, bricolage, bricomarche, bricorama, castorama,
       cdiscount, celio, chaussures, conforama, cultura, darty, decathlon, ebay,
@@ -80,7 +80,7 @@ export const KEYWORDS = categoryTable(
 /** Brands that are also a surname or a plain word, and count only when they open a name. */
 export const LEADING_BRANDS = categoryTable(
   {
-    groceries: 'casino, cora, leclerc, picard, utile',
+    groceries: 'casino, cora, e leclerc, leclerc, picard, utile',
     restaurants: 'bar, le bar, pub, quick, subway',
     transport: 'bolt, bp, garage, indigo, lime, shell, total, total energies',
     travel: 'avis, booking, mercure',
