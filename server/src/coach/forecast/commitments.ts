@@ -1,7 +1,11 @@
 import type { ExpectedMovement, Subscription } from '@galet/contract/api';
 import { median } from 'simple-statistics';
 import { daysBetween } from '../../time/days';
-import { counterpartyKey, displayName } from './counterparties';
+import {
+  counterpartyKey,
+  displayName,
+  isSameCounterparty,
+} from './counterparties';
 import { pricingOf, WAGE_MIN_CENTS, type Series } from './evidence';
 import { amountGap } from './movements';
 import { timesPerYear } from './rhythm';
@@ -56,8 +60,8 @@ export function subscriptionsOf(commitments: Commitment[]): Subscription[] {
 }
 
 /** Its runs are among the known movements, or else the customer has cancelled them. */
-function isStandingOrder({ last }: Series): boolean {
-  return last.planned;
+function isStandingOrder({ movements }: Series): boolean {
+  return movements.slice(-2).every(({ planned }) => planned);
 }
 
 function guessAhead(
@@ -65,7 +69,7 @@ function guessAhead(
   today: string,
   until: string,
 ): ExpectedMovement[] {
-  const name = displayName(series.last.name);
+  const name = displayName(series.movements);
   const amountCents = nextAmount(series);
   const source = sourceOf(series, amountCents);
   return dueDays(series, today, until).map(day => ({
@@ -127,12 +131,15 @@ function pairWithKnown(
   guesses: { series: Series; guessed: ExpectedMovement[] }[],
   known: ExpectedMovement[],
 ): Map<ExpectedMovement, ExpectedMovement> {
-  const keys = new Map(known.map(fact => [fact, counterpartyKey(fact.name)]));
+  const facts = known.map(fact => ({
+    fact,
+    factKey: counterpartyKey(fact.name),
+  }));
   const candidates = guesses.flatMap(({ series, guessed }) => {
     const key = counterpartyKey(series.last.name);
-    return known
-      .filter(fact => keys.get(fact) === key)
-      .flatMap(fact =>
+    return facts
+      .filter(({ factKey }) => isSameCounterparty(key, factKey))
+      .flatMap(({ fact }) =>
         guessed
           .filter(guess => mayReplace(fact, guess, series))
           .map(guess => ({ fact, guess, gap: amountGap(fact, guess) })),

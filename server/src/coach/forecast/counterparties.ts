@@ -12,6 +12,7 @@ const MONTHS = new Set(
   sep oct nov dec`.split(/\s+/),
 );
 const REFERENCE = /\d/;
+const WORD_BREAK = /[ *]+/;
 
 /** What stays the same in a descriptor from one payment to the next. */
 export function counterpartyKey(name: string): string {
@@ -21,14 +22,26 @@ export function counterpartyKey(name: string): string {
   return words.join(' ') || fold(name);
 }
 
-/** The descriptor without the last payment's date or reference. */
-export function displayName(name: string): string {
-  const kept = name.split(' ').filter((written, index) =>
-    fold(written)
-      .split(/\b\W+\b/)
-      .some(word => !changesEachTime(word, index)),
+/** The latest descriptor, less the date or reference that the one before did not have. */
+export function displayName(movements: Movement[]): string {
+  const [before = '', latest = ''] = movements
+    .slice(-2)
+    .map(({ name }) => name);
+  const earlierWords = before.split(WORD_BREAK);
+  const words = latest.split(WORD_BREAK);
+  const kept = words.filter(
+    (written, index) =>
+      earlierWords.includes(written) ||
+      !foldedWords(written).every(word => changesEachTime(word, index)),
   );
-  return kept.join(' ') || name;
+  return kept.length > 0 && kept.length < words.length
+    ? kept.join(' ')
+    : latest;
+}
+
+/** A creditor may give a longer name than its descriptor: Netflix International for Netflix. */
+export function isSameCounterparty(key: string, otherKey: string): boolean {
+  return `${key} `.startsWith(`${otherKey} `) || otherKey.startsWith(`${key} `);
 }
 
 export function byCounterparty(movements: Movement[]): Movement[][] {

@@ -19,7 +19,7 @@ export function everydaySpending(
     movement =>
       movement.daysAgo > 0 &&
       movement.daysAgo <= days &&
-      movement.amountCents < 0 &&
+      (movement.amountCents < 0 || movement.kind === 'refund') &&
       !movement.planned &&
       isSpending(movement.category) &&
       !recurring.has(movement),
@@ -31,16 +31,18 @@ export function everydaySpending(
   const ceiling =
     ONE_OFF_FACTOR *
     quantile(
-      purchases.map(({ amountCents }) => -amountCents),
+      purchases.map(({ amountCents }) => Math.abs(amountCents)),
       USUAL_QUANTILE,
     );
   const perDay = (movements: Movement[] = []): number =>
-    sum(movements.map(m => Math.min(-m.amountCents, ceiling))) / days;
+    sum(
+      movements.map(m => Math.max(-ceiling, Math.min(-m.amountCents, ceiling))),
+    ) / days;
   const anyDay = perDay(purchases);
   const byWeekday = groupBy(purchases, ({ daysAgo }) => daysAgo % WEEK);
   return daysAhead => {
     const sameWeekday = byWeekday.get((WEEK - (daysAhead % WEEK)) % WEEK);
     // A few weeks are a small sample of one weekday, so it only counts for half.
-    return (anyDay + perDay(sameWeekday) * WEEK) / 2;
+    return Math.max(0, (anyDay + perDay(sameWeekday) * WEEK) / 2);
   };
 }

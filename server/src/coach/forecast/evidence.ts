@@ -15,7 +15,7 @@ type Nature = 'contract' | 'transfer' | 'purchase' | 'habit';
 const CONTRACTS: Category[] = ['housing', 'bills', 'subscriptions'];
 const HABITS: Category[] = ['groceries', 'restaurants', 'transport'];
 const STEADY_GAP = 0.15;
-const PRICE_SHARE = 0.6;
+const PRICE_SHARE = 0.5;
 export const WAGE_MIN_CENTS = 400_00;
 
 /** The payments it takes to rule out chance. No number of them makes the weekly shop a bill. */

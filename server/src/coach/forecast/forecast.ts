@@ -58,12 +58,17 @@ export function forecastMonth(input: ForecastInput): Forecast {
 }
 
 function withAges(history: PastMovement[], today: string): Movement[] {
+  let day = today;
+  let daysAgo = 0;
   return history
     .filter(({ amountCents }) => amountCents !== 0)
-    .map(movement => ({
-      daysAgo: daysBetween(movement.day, today),
-      ...movement,
-    }));
+    .map(movement => {
+      if (movement.day !== day) {
+        day = movement.day;
+        daysAgo = daysBetween(day, today);
+      }
+      return { daysAgo, ...movement };
+    });
 }
 
 function paydayOf(commitments: Commitment[]): string | null {

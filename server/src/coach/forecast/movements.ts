@@ -35,6 +35,10 @@ export function steps<Step>(
     .map((later, index) => compare(movements[index] ?? later, later));
 }
 
+export function dayGaps(movements: Movement[]): number[] {
+  return steps(movements, (earlier, later) => earlier.daysAgo - later.daysAgo);
+}
+
 export function groupBy<Key>(
   movements: Movement[],
   keyOf: (movement: Movement) => Key,

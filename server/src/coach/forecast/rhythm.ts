@@ -1,6 +1,6 @@
 import type { Subscription } from '@galet/contract/api';
 import { sum } from 'simple-statistics';
-import { steps, type Movement } from './movements';
+import { dayGaps, type Movement } from './movements';
 
 export interface Rhythm {
   cadence: Subscription['cadence'];
@@ -25,7 +25,7 @@ const RHYTHMS: (Rhythm & { minGaps: number })[] = [
 
 /** The rhythm that these movements keep, give or take a late or a missed one. */
 export function rhythmOf(movements: Movement[]): Rhythm | undefined {
-  const gaps = steps(movements, (a, b) => a.daysAgo - b.daysAgo);
+  const gaps = dayGaps(movements);
   return RHYTHMS.find(
     rhythm => gaps.length >= rhythm.minGaps && keeps(rhythm, gaps),
   );

@@ -1,7 +1,7 @@
 import { median } from 'simple-statistics';
 import { addDays, addMonths, daysBetween, weekdayOf } from '../../time/days';
 import type { Series } from './evidence';
-import { steps, type Movement } from './movements';
+import { dayGaps, type Movement } from './movements';
 
 const RECENT_PAYMENTS = 5;
 const GRACE_DAYS = 2;
@@ -29,9 +29,7 @@ export function dueDays(
 }
 
 function hasSkippedBefore({ movements, rhythm }: Series): boolean {
-  return steps(movements, (a, b) => a.daysAgo - b.daysAgo).some(
-    gap => Math.round(gap / rhythm.days) > 1,
-  );
+  return dayGaps(movements).some(gap => Math.round(gap / rhythm.days) > 1);
 }
 
 /** Each recent payment points to a day; the median sets aside those that came early or late. */

@@ -1,3 +1,4 @@
+import { dayOfMonthOf } from '../../time/days';
 import { byCounterparty } from './counterparties';
 import { isCommitment, type Series } from './evidence';
 import { amountGap, groupBy, oldestFirst, type Movement } from './movements';
@@ -7,12 +8,20 @@ type Split = (movements: Movement[]) => Movement[][];
 
 const PAYMENTS: Movement['kind'][] = ['card', 'direct_debit', 'transfer_out'];
 const PRICE_CHANGE_GAP = 0.35;
-const AMOUNT_BAND_GAP = 0.2;
+/** The wide band keeps a salary with its bonus and leaves out expense claims. */
+const AMOUNT_BAND_GAPS = [0.55, 0.2];
 const DAY_BAND_GAP = 4;
 const LONGEST_MONTH = 31;
+/** More than four monthly series would make in the whole history. */
+const BUSY_PAYMENTS = 56;
 
 /** Ways to tell apart the series at one counterparty, the plainest first. */
-const SPLITS: Split[] = [all => [all], byPrice, byAmountBand, byDayOfMonth];
+const SPLITS: Split[] = [
+  all => [all],
+  byPrice,
+  ...AMOUNT_BAND_GAPS.map(byAmountBand),
+  byDayOfMonth,
+];
 
 /** Every recurring payment and income in the history, stopped ones included. */
 export function findSeries(history: Movement[]): Series[] {
@@ -66,19 +75,26 @@ function takesOver([first]: Movement[], { rhythm, last }: Series): boolean {
   );
 }
 
-function byAmountBand(movements: Movement[]): Movement[][] {
-  return bands(
-    movements.toSorted((a, b) => a.amountCents - b.amountCents),
-    (a, b) => amountGap(a, b) > AMOUNT_BAND_GAP,
-  );
+function byAmountBand(widestGap: number): Split {
+  return movements =>
+    bands(
+      movements.toSorted((a, b) => a.amountCents - b.amountCents),
+      (a, b) => amountGap(a, b) > widestGap,
+    );
 }
 
 function byDayOfMonth(movements: Movement[]): Movement[][] {
-  const days = [...groupBy(movements, dayOfMonth)].sort(([a], [b]) => a - b);
+  if (movements.length > BUSY_PAYMENTS) {
+    return [];
+  }
+  const days = [...groupBy(movements, ({ day }) => dayOfMonthOf(day))].sort(
+    ([a], [b]) => a - b,
+  );
   return bands(
     days.flatMap(([, sameDay]) => sameDay),
     (a, b) =>
-      (dayOfMonth(b) - dayOfMonth(a) + LONGEST_MONTH) % LONGEST_MONTH >
+      (dayOfMonthOf(b.day) - dayOfMonthOf(a.day) + LONGEST_MONTH) %
+        LONGEST_MONTH >
       DAY_BAND_GAP,
   );
 }
@@ -101,8 +117,4 @@ function bands(
         : [...sorted.slice(cut), ...sorted.slice(0, cuts[0])],
     ),
   );
-}
-
-function dayOfMonth({ day }: Movement): number {
-  return Number(day.slice(-2));
 }
