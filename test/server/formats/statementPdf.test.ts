@@ -93,7 +93,7 @@ describe('a PDF statement', () => {
 
   it('spells in Latin letters only the words that no font covers', async () => {
     expect(await printed([line({ name: 'Zoé 王小明 🍕' })])).toContain(
-      'Zoé WangXiaoMing •',
+      'Zoé Wang Xiao Ming •',
     );
   });
 });

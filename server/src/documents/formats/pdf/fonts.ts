@@ -36,6 +36,8 @@ const FONTS = {
 
 const WORD_OR_SIGN = /[\p{L}\p{M}]+|./gu;
 const EMOJI = /[\p{Extended_Pictographic}\p{Emoji_Modifier}]/u;
+/** Chinese and Korean come out as WangXiaoMing, which could not wrap. */
+const SYLLABLE_JOIN = /(?<=[a-z])(?=[A-Z])/g;
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 
 function covers(font: Font, text: string): boolean {
@@ -48,7 +50,7 @@ function covers(font: Font, text: string): boolean {
 
 /** An emoji leaves a dot: spelled out, a label full of them would fill a page. */
 function inLatin(word: string): string {
-  return EMOJI.test(word) ? '•' : anyAscii(word);
+  return EMOJI.test(word) ? '•' : anyAscii(word).replace(SYLLABLE_JOIN, ' ');
 }
 
 /** The font that can print a text. Words that no font covers are spelled in Latin letters. */
