@@ -1,0 +1,16 @@
+@font-face {
+  font-family: Figtree-Regular;
+  src: url('../../src/assets/fonts/Figtree-Regular.ttf');
+}
+@font-face {
+  font-family: Figtree-Medium;
+  src: url('../../src/assets/fonts/Figtree-Medium.ttf');
+}
+@font-face {
+  font-family: Figtree-SemiBold;
+  src: url('../../src/assets/fonts/Figtree-SemiBold.ttf');
+}
+@font-face {
+  font-family: Figtree-Bold;
+  src: url('../../src/assets/fonts/Figtree-Bold.ttf');
+}

@@ -1,0 +1,3 @@
+import { createSandboxClient } from '../client/sandboxClient';
+
+export const sandbox = createSandboxClient(location.origin);

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StatusBar } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import type { ApiClient } from './api/ApiClient';
+import { Surface } from './components/common/Surface';
+import type { Device } from './device/Device';
+import { DeviceContext } from './device/DeviceContext';
+import { useIdleExpiry } from './hooks/useIdleExpiry';
+import { useLiveUpdates } from './hooks/useLiveUpdates';
+import { useReconnection } from './hooks/useReconnection';
+import { useSession } from './hooks/useSession';
+import { useStartup } from './hooks/useStartup';
+import { RootNavigator } from './navigation/RootNavigator';
+
+interface Props {
+  api: ApiClient;
+  device: Device;
+}
+
+/** What goes on behind every screen. */
+function Upkeep(): null {
+  const { status } = useSession();
+  useLiveUpdates(status === 'active' ? 'session' : null);
+  useReconnection();
+  useIdleExpiry();
+  return null;
+}
+
+export function App({ api, device }: Props): ReactNode {
+  const store = useStartup(api, device);
+  return (
+    <SafeAreaProvider>
+      <StatusBar barStyle="dark-content" />
+      {store && (
+        <Provider store={store}>
+          <DeviceContext value={device}>
+            <Upkeep />
+            <Surface>
+              <RootNavigator />
+            </Surface>
+          </DeviceContext>
+        </Provider>
+      )}
+    </SafeAreaProvider>
+  );
+}

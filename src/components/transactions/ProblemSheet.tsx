@@ -1,0 +1,56 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSuspectCardBlock } from '../../hooks/useTransaction';
+import { Button } from '../common/Button';
+import { CommandButton } from '../common/CommandButton';
+import { Sheet } from '../common/Sheet';
+import { Text } from '../common/Text';
+
+interface Props {
+  card: { id: string; last4: string };
+  onWrite(): void;
+  onClose(): void;
+}
+
+export function ProblemSheet({ card, onWrite, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const block = useSuspectCardBlock();
+
+  async function blockThenWrite(): Promise<void> {
+    const outcome = await block.run({
+      params: { id: card.id },
+      body: { status: 'blocked' },
+    });
+    if (outcome.status === 'done') {
+      onWrite();
+    }
+  }
+
+  return (
+    <Sheet
+      title={t('transaction.problem')}
+      onClose={onClose}
+      footer={
+        <>
+          <CommandButton
+            command={block}
+            label={t('transaction.blockAndWrite')}
+            variant="danger"
+            icon={Lock}
+            onPress={blockThenWrite}
+          />
+          <Button
+            label={t('transaction.write')}
+            variant="secondary"
+            onPress={onWrite}
+          />
+        </>
+      }
+    >
+      <Text color="secondary">
+        {t('transaction.blockOffer', { last4: card.last4 })}
+      </Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,67 @@
+import { useIsFocused } from '@react-navigation/native';
+import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useOfflineUnlock } from '../../hooks/useOfflineUnlock';
+import { useSession } from '../../hooks/useSession';
+import { useToken } from '../../hooks/useToken';
+import { useWelcomeSignIn } from '../../hooks/useWelcomeSignIn';
+import { Button, type ButtonProps } from '../common/Button';
+import { Notice } from '../common/Notice';
+
+function OpenAccountButton(props: Pick<ButtonProps, 'variant'>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { held } = useToken('draft');
+  return (
+    <Button
+      {...props}
+      label={t(held ? 'welcome.resume' : 'welcome.open')}
+      onPress={() => navigation.navigate('Onboarding')}
+    />
+  );
+}
+
+export function WelcomeActions(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const focused = useIsFocused();
+  const isReturning = useSession().status === 'expired';
+  const signIn = useWelcomeSignIn();
+  const unlock = useOfflineUnlock();
+
+  if (unlock) {
+    return (
+      <Button label={t('welcome.unlock')} icon={LockOpen} onPress={unlock} />
+    );
+  }
+  return (
+    <>
+      {signIn.refusal ? (
+        <Notice tone="danger" message={signIn.refusal} />
+      ) : (
+        isReturning && <Notice message={t('welcome.expired')} />
+      )}
+      <OpenAccountButton
+        // An application may have begun or ended while another screen was on top.
+        key={String(focused)}
+        variant={isReturning ? 'secondary' : 'primary'}
+      />
+      <Button
+        label={t('welcome.signIn')}
+        variant={isReturning ? 'primary' : 'secondary'}
+        icon={Fingerprint}
+        busy={signIn.busy}
+        disabled={signIn.offline}
+        onPress={signIn.run}
+      />
+      <Button
+        label={t('welcome.recover')}
+        variant="quiet"
+        onPress={() => navigation.navigate('Recovery')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { expireSession } from '../store/sessionThunks';
+import { IDLE_MS, isIdleSince } from '../utils/idle';
+import { useOffline } from './useOffline';
+import { useSession } from './useSession';
+import { useAppDispatch, useAppSelector } from './useStore';
+
+/** The server ends an idle session by itself; this closes the app's side even offline. */
+export function useIdleExpiry(): void {
+  const dispatch = useAppDispatch();
+  const offline = useOffline();
+  const { status, isOpen } = useSession();
+  const keptAliveAt = useAppSelector(state => state.session.keptAliveAt);
+
+  useEffect(() => {
+    if (!isOpen) {
+      return undefined;
+    }
+    const timer = setTimeout(
+      () => dispatch(expireSession()),
+      keptAliveAt + IDLE_MS - Date.now(),
+    );
+    // Timers sleep while the app is in the background.
+    const waking = AppState.addEventListener('change', () => {
+      if (isIdleSince(keptAliveAt)) {
+        void dispatch(expireSession());
+      }
+    });
+    return () => {
+      clearTimeout(timer);
+      waking.remove();
+    };
+  }, [dispatch, isOpen, keptAliveAt]);
+
+  useEffect(() => {
+    if (status === 'readOnly' && !offline) {
+      void dispatch(expireSession());
+    }
+  }, [dispatch, offline, status]);
+}

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { toast } from '../utils/toast';
+import { useAppNavigation } from './useAppNavigation';
+import { useSession } from './useSession';
+import { useSignIn, type SignIn } from './useSignIn';
+import { useToken } from './useToken';
+
+/** A customer reaches Home; an applicant, their application. */
+export function useWelcomeSignIn(): SignIn {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const session = useSession();
+  const draft = useToken('draft');
+
+  return useSignIn(async signedIn => {
+    if (signedIn.role === 'customer') {
+      await session.begin(signedIn);
+    } else if (signedIn.role === 'applicant') {
+      await draft.set(signedIn.token);
+      navigation.navigate('Onboarding');
+    } else {
+      toast.error(t('welcome.staffPasskey'));
+    }
+  });
+}

@@ -1,0 +1,54 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ComponentType, ReactNode } from 'react';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { useSession } from '../hooks/useSession';
+import { layout } from '../theme/layout';
+import { colors } from '../theme/tokens';
+import { isTab } from './links';
+import { chatScreens } from './screens/chat';
+import { coreScreens, welcomeScreens } from './screens/core';
+import { paymentsScreens, recoveryScreens } from './screens/payments';
+import { productsScreens } from './screens/products';
+import type { ScreenName, StackParams } from './types';
+
+const Stack = createStackNavigator<StackParams>();
+
+const SIGNED_OUT = { ...welcomeScreens, ...recoveryScreens };
+const SIGNED_IN = {
+  ...coreScreens,
+  ...paymentsScreens,
+  ...productsScreens,
+  ...chatScreens,
+};
+
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.page },
+};
+
+export function RootNavigator(): ReactNode {
+  const { isOpen } = useSession();
+  const still = useReducedMotion();
+  return (
+    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          cardStyle: layout.fill,
+          ...((still || isTab(route.name)) && { animation: 'none' }),
+        })}
+      >
+        {Object.entries(isOpen ? SIGNED_IN : SIGNED_OUT).map(
+          ([name, screen]) => (
+            <Stack.Screen
+              key={name}
+              name={name as ScreenName}
+              component={screen as ComponentType}
+            />
+          ),
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,4 @@
+export type ChatParams = {
+  Assistant: undefined;
+  Support: { transactionId?: string } | undefined;
+};

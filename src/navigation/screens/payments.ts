@@ -1,0 +1,5 @@
+import type { ScreenTable } from '../types';
+
+export const paymentsScreens: ScreenTable = {};
+
+export const recoveryScreens: ScreenTable = {};

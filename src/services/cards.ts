@@ -1,0 +1,3 @@
+import { defineMutation } from './define';
+
+export const changeCard = defineMutation('PATCH /cards/:id', ['cards']);

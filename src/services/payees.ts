@@ -1,0 +1,3 @@
+import { defineQuery } from './define';
+
+export const listPayees = defineQuery('GET /payees', ['payees']);

@@ -1,0 +1,5 @@
+import { currentPreview } from '../../../dev/servePreview';
+
+export default async function buildPreview() {
+  await currentPreview();
+}
