@@ -32,7 +32,7 @@ export const Card = z.object({
   kind: z.enum(['virtual', 'physical']),
   tier: Tier,
   holder: z.string(),
-  /** Empty, like `expiry`, for the moment that the processor takes to number a new card. */
+  /** Empty while the card is in the post and, like `expiry`, until the processor has numbered it. */
   last4: z.string(),
   /** MM/YY */
   expiry: z.string(),

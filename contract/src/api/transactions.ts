@@ -112,6 +112,14 @@ export const Home = z.object({
   availableCents: Cents,
   /** Null while there is no savings account. */
   savingsCents: Cents.nullable(),
+  /** The virtual card. */
+  card: z
+    .object({
+      id: Id,
+      last4: z.string(),
+      status: z.enum(['active', 'blocked']),
+    })
+    .nullable(),
   unreadAlerts: z.int(),
   firstSteps: z.object({
     funded: z.boolean(),
