@@ -37,10 +37,13 @@ export async function failureOf(error: unknown): Promise<ApiFailure> {
     };
   }
   const { status, data } = error.response;
-  if (status === 428) {
-    return { kind: 'unconfirmed', request: data as ConfirmationRequest };
-  }
   const body = await readRefusal(data);
+  if (body && status === 428) {
+    return {
+      kind: 'unconfirmed',
+      request: body as RefusalBody & ConfirmationRequest,
+    };
+  }
   if (body && status < 500) {
     return { kind: 'refused', refusal: { ...body, status } };
   }

@@ -6,7 +6,7 @@ import { useAppDispatch } from './useStore';
 interface Token {
   /** Undefined until the keychain has answered. */
   held: boolean | undefined;
-  /** Null forgets it. What was read with the former token is dropped. */
+  /** Null forgets it. A new one drops what was read with the last. */
   set(token: string | null): Promise<void>;
 }
 
@@ -24,9 +24,13 @@ export function useToken(name: Exclude<SecretName, 'session'>): Token {
 
   const set = useCallback(
     async (token: string | null) => {
-      await (token ? secrets.write(name, token) : secrets.remove(name));
+      if (token) {
+        await secrets.write(name, token);
+        dispatch(bankApi.util.resetApiState());
+      } else {
+        await secrets.remove(name);
+      }
       setHeld(token !== null);
-      dispatch(bankApi.util.resetApiState());
     },
     [dispatch, name, secrets],
   );

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType, ReactNode } from 'react';
+import { usePushDelivery } from '../hooks/usePush';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useSession } from '../hooks/useSession';
 import { layout } from '../theme/layout';
@@ -27,6 +28,11 @@ const THEME = {
   colors: { ...DefaultTheme.colors, background: colors.page },
 };
 
+function PushDelivery(): null {
+  usePushDelivery();
+  return null;
+}
+
 export function RootNavigator(): ReactNode {
   const { isOpen } = useSession();
   const still = useReducedMotion();
@@ -49,6 +55,7 @@ export function RootNavigator(): ReactNode {
           ),
         )}
       </Stack.Navigator>
+      <PushDelivery />
     </NavigationContainer>
   );
 }

@@ -6,4 +6,3 @@ export const getAlertSettings = defineQuery('GET /alerts/settings', ['alerts']);
 export const saveAlertSettings = defineMutation('PUT /alerts/settings', [
   'alerts',
 ]);
-export const registerForPush = defineMutation('PUT /push/device');

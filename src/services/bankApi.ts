@@ -18,9 +18,12 @@ import type { Outside, RootState } from '../store/types';
 /** Whose token a request carries. */
 export type Caller = SecretName | 'nobody';
 
-export type Proof = Pick<CallOptions, 'idempotencyKey' | 'assertion'>;
+export type Extras = Pick<
+  CallOptions,
+  'idempotencyKey' | 'assertion' | 'background'
+>;
 
-interface BankRequest extends Proof {
+interface BankRequest extends Extras {
   route: RouteName;
   parts: object;
   caller: Caller;
@@ -32,7 +35,7 @@ interface BankRequest extends Proof {
 export const EVERYTHING = 'everything';
 
 const callBank: BaseQueryFn<BankRequest, unknown, ApiFailure> = async (
-  { route, parts, caller, snapshotKey, ...proof },
+  { route, parts, caller, snapshotKey, ...extras },
   { dispatch, getState, extra, forced, signal },
 ) => {
   const { api, secrets } = extra as Outside;
@@ -43,10 +46,11 @@ const callBank: BaseQueryFn<BankRequest, unknown, ApiFailure> = async (
   }
 
   const result = await api.call(route, parts as Parts<RouteName>, {
-    ...proof,
+    // RTK Query forces the refetches that no new screen asked for.
+    background: forced,
+    ...extras,
     token: caller === 'nobody' ? null : await secrets.read(caller),
     language: selectLanguage(state()),
-    background: forced,
     signal,
   });
   if (caller === 'session' && state().session.epoch !== session.epoch) {

@@ -4,7 +4,7 @@ import type { Answer, List, RouteName } from '@galet/contract/api';
 import type { Topic } from '@galet/contract/topics';
 import type { ApiFailure, ApiResult, Parts, Reply } from '../api/ApiClient';
 import type { AppThunk } from '../store/types';
-import { bankApi, EVERYTHING, type Caller, type Proof } from './bankApi';
+import { bankApi, EVERYTHING, type Caller, type Extras } from './bankApi';
 
 export type PagedRouteName = {
   [Name in RouteName]: Answer<Name> extends List<unknown> ? Name : never;
@@ -24,6 +24,8 @@ export interface QueryState<Data> {
 export interface Query<Name extends RouteName> {
   snapshotKey(parts: Parts<Name>): string | undefined;
   useQuery(parts: Parts<Name> | SkipToken): QueryState<Reply<Name>>;
+  /** Shows a change's answer at once, where it is the same thing as this read. */
+  replace(parts: Parts<Name>, data: Reply<Name>): AppThunk;
 }
 
 export interface PagedQuery<Name extends RouteName> {
@@ -39,7 +41,7 @@ export interface PagedQuery<Name extends RouteName> {
 export interface Mutation<Name extends RouteName> {
   send(
     parts: Parts<Name>,
-    proof?: Proof,
+    extras?: Extras,
   ): AppThunk<Promise<ApiResult<Reply<Name>>>>;
 }
 
@@ -72,7 +74,7 @@ export function defineQuery<Name extends RouteName>(
   const { caller = 'session' } = options;
   const name = `${route} as ${caller}` as 'read';
   const snapshotKey = snapshotKeys(route, options);
-  const { endpoints } = bankApi.injectEndpoints({
+  const { endpoints, util } = bankApi.injectEndpoints({
     endpoints: build => ({
       [name]: build.query<unknown, object>({
         query: parts => ({
@@ -85,7 +87,17 @@ export function defineQuery<Name extends RouteName>(
       }),
     }),
   });
-  return { snapshotKey, useQuery: endpoints[name].useQuery } as Query<Name>;
+  return {
+    snapshotKey,
+    useQuery: endpoints[name].useQuery as Query<Name>['useQuery'],
+    replace: (parts, data) => dispatch => {
+      dispatch(
+        util.upsertQueryEntries([
+          { endpointName: name, arg: parts, value: data },
+        ]),
+      );
+    },
+  };
 }
 
 /** A read that follows `nextCursor`. Its first page is the one kept for offline use. */
@@ -132,16 +144,16 @@ export function defineMutation<Name extends RouteName>(
   const name = `${route} by ${caller}` as 'write';
   const { endpoints } = bankApi.injectEndpoints({
     endpoints: build => ({
-      [name]: build.mutation<unknown, Proof & { parts: object }>({
+      [name]: build.mutation<unknown, Extras & { parts: object }>({
         query: request => ({ ...request, route, caller }),
         invalidatesTags: (_, error) => (error ? [] : topics),
       }),
     }),
   });
   return {
-    send: (parts, proof) => async dispatch => {
+    send: (parts, extras) => async dispatch => {
       const { data, error } = await dispatch(
-        endpoints[name].initiate({ ...proof, parts }, { track: false }),
+        endpoints[name].initiate({ ...extras, parts }, { track: false }),
       );
       return error
         ? { error: asFailure(error) }

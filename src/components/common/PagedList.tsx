@@ -16,12 +16,15 @@ interface Props<Item> extends Pick<
 > {
   pages: RemotePages<Item>;
   empty: ReactElement;
+  /** Scrolls away with the list. */
+  header?: ReactElement;
 }
 
 /** A long list with its states, for a screen whose `scroll` is false. */
 export function PagedList<Item>({
   pages,
   empty,
+  header,
   ...list
 }: Props<Item>): ReactNode {
   const { t } = useTranslation();
@@ -34,6 +37,8 @@ export function PagedList<Item>({
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<PullToRefresh refresh={pages.refresh} />}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={
         pages.data ? (
           empty
@@ -57,4 +62,7 @@ export function PagedList<Item>({
   );
 }
 
-const styles = StyleSheet.create({ footer: { paddingTop: spacing.lg } });
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.lg },
+  footer: { paddingTop: spacing.lg },
+});

@@ -3,6 +3,7 @@ import type { Control, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Residence } from '@galet/contract/api';
 import type { Choice } from '../../utils/choices';
+import type { FieldProps } from './Field';
 import { SelectField } from './SelectField';
 import { TextField } from './TextField';
 
@@ -17,9 +18,7 @@ export function ResidenceFields<Values extends Residence>({
   countries,
 }: Props<Values>): ReactNode {
   const { t } = useTranslation();
-  const field = (
-    name: keyof Residence,
-  ): { control: Control<Values>; name: Path<Values>; label: string } => ({
+  const field = (name: keyof Residence): FieldProps<Values> => ({
     control,
     name: name as Path<Values>,
     label: t(`identity.${name}`),

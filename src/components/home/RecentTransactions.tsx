@@ -1,11 +1,10 @@
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Home } from '@galet/contract/api';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { HeroCard } from '../common/HeroCard';
 import { Section } from '../common/Section';
+import { NoTransactions } from '../transactions/NoTransactions';
 import { placeIn, TransactionRow } from '../transactions/TransactionRow';
 
 export function RecentTransactions({ home }: { home: Home }): ReactNode {
@@ -14,13 +13,7 @@ export function RecentTransactions({ home }: { home: Home }): ReactNode {
   const { transactions, today } = home;
 
   if (transactions.length === 0) {
-    return (
-      <HeroCard
-        icon={ReceiptText}
-        title={t('transactions.emptyTitle')}
-        message={t('transactions.emptyMessage')}
-      />
-    );
+    return <NoTransactions />;
   }
   return (
     <Section

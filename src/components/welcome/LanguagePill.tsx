@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGES } from '@galet/contract/language';
 import { useLanguage } from '../../hooks/useLanguage';
+import { LANGUAGE_NAMES } from '../../i18n/languageNames';
 import { Segmented } from '../common/Segmented';
 
 const CHOICES = LANGUAGES.map(value => ({
   value,
   label: value.toUpperCase(),
-  caption: { en: 'EN, English', fr: 'FR, français' }[value],
+  caption: `${value.toUpperCase()}, ${LANGUAGE_NAMES[value]}`,
 }));
 
 export function LanguagePill(): ReactNode {

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIdentityPhotos } from '../../hooks/useIdentityPhotos';
+import { Button } from '../common/Button';
+import { CommandButton } from '../common/CommandButton';
+import { Notice } from '../common/Notice';
+import { PhotoSlots } from './PhotoSlots';
+import { StepScreen, type StepProps } from './StepScreen';
+
+export function DocumentsStep({ applying }: StepProps): ReactNode {
+  const { t } = useTranslation();
+  const capture = useIdentityPhotos('draft');
+  const { step, reviewReason } = applying.remote.data ?? {};
+
+  async function send(): Promise<void> {
+    if (await capture.send()) {
+      await applying.reload();
+    }
+  }
+
+  return (
+    <StepScreen
+      applying={applying}
+      step="documents"
+      intro={t('onboarding.documents.intro')}
+      footer={
+        <>
+          <CommandButton
+            command={capture.upload}
+            label={t('photos.send')}
+            busy={capture.ready && applying.remote.fetching}
+            disabled={!capture.ready}
+            onPress={send}
+          />
+          {step !== 'documents' && (
+            <Button
+              label={t('onboarding.documents.keep')}
+              variant="quiet"
+              onPress={applying.reload}
+            />
+          )}
+        </>
+      }
+    >
+      {reviewReason ? (
+        <Notice
+          tone="warning"
+          title={t('onboarding.documents.again')}
+          message={reviewReason}
+        />
+      ) : null}
+      <PhotoSlots capture={capture} />
+    </StepScreen>
+  );
+}
