@@ -11,6 +11,7 @@ import type { FastifyInstance } from 'fastify';
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const BUILDS = join(ROOT, '.cache/preview');
 const SOURCES = ['src', 'console', 'contract/src', 'dev/preview', 'dev/client'];
+const VITE_BUILD = ['vite', 'build', 'dev/preview', '--configLoader', 'runner'];
 const PAGES = { '/': 'index.html', '/console': 'console/index.html' };
 
 function sourceFiles(): string[] {
@@ -34,7 +35,7 @@ function fingerprint(): string {
 async function build(version: string): Promise<void> {
   const aside = `${BUILDS}-${process.pid}-${version}`;
   const where = ['--base', `/preview/${version}/`, '--outDir', aside];
-  await promisify(execFile)('npx', ['vite', 'build', 'dev/preview', ...where], {
+  await promisify(execFile)('npx', [...VITE_BUILD, ...where], {
     cwd: ROOT,
     env: { ...process.env, NODE_ENV: 'production' },
   });

@@ -5,6 +5,7 @@ import { defineConfig } from 'vite';
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.json'];
 
 export default defineConfig({
+  cacheDir: '../../.cache/vite',
   plugins: [react()],
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {

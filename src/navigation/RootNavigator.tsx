@@ -39,6 +39,8 @@ export function RootNavigator(): ReactNode {
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator
+        // A new stack has no transition, during which an account would stay in view.
+        key={String(isOpen)}
         screenOptions={({ route }) => ({
           headerShown: false,
           cardStyle: layout.fill,

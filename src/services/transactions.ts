@@ -3,6 +3,7 @@ import { defineMutation, definePagedQuery, defineQuery } from './define';
 export const getHome = defineQuery('GET /home', [
   'account',
   'alerts',
+  'cards',
   'coach',
   'plan',
   'profile',

@@ -1,4 +1,5 @@
 import moment from 'moment';
+import 'moment/locale/fr';
 
 const DAY = 'YYYY-MM-DD';
 const MONTH = 'YYYY-MM';
@@ -28,20 +29,19 @@ export function monthsBetween(first: string, last: string): string[] {
 
 const TYPED_DAYS = [
   'D M YYYY',
-  'DD MM YYYY',
-  'D MM YYYY',
-  'DD M YYYY',
   'DDMMYYYY',
-  'YYYY MM DD',
+  'YYYY M D',
   'D MMMM YYYY',
   'D MMM YYYY',
 ];
 
-/** Reads 31/01/1990, 31.1.1990, 31011990, 1990-01-31 or 31 janvier 1990. */
+/** Reads 31/01/1990, 31.1.1990, 31011990, 1990-01-31 or 1er janvier 1990. */
 export function parseDay(typed: string): string | null {
   const words = typed
     .normalize('NFKC')
-    .replace(/[\s/.,-]+/g, ' ')
+    .replace(/(\d)(?:er|st|nd|rd|th|\.)/gi, '$1 ')
+    .replace(/[\s/,-]+/g, ' ')
+    .replace(/\b0(\d)\b/g, '$1')
     .trim();
   const reading = ['fr', 'en']
     .map(language => moment.utc(words, TYPED_DAYS, language, true))

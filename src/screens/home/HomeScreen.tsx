@@ -10,6 +10,7 @@ import { FirstSteps } from '../../components/home/FirstSteps';
 import { QuickActions } from '../../components/home/QuickActions';
 import { RecentTransactions } from '../../components/home/RecentTransactions';
 import { TipCard } from '../../components/home/TipCard';
+import { VirtualCardRow } from '../../components/home/VirtualCardRow';
 import { useHome } from '../../hooks/useHome';
 
 export function HomeScreen(): ReactNode {
@@ -34,6 +35,7 @@ export function HomeScreen(): ReactNode {
                 <Appear order={1}>
                   <QuickActions />
                 </Appear>
+                <VirtualCardRow home={home} />
                 <FirstSteps home={home} />
                 <Appear order={2}>
                   <TipCard tip={home.tip} />

@@ -30,8 +30,21 @@ export class Phone {
 
   /** Opens the app on Home. Moving the clock ends the session: call this again. */
   async signIn({ id }: { id: string }) {
-    await this.page.goto(`/?customer=${id}`);
+    await Promise.all([
+      this.page.waitForResponse('/events'),
+      this.page.goto(`/?customer=${id}`),
+    ]);
     await expect(this.balance).toBeVisible();
+  }
+
+  async openProfile() {
+    await this.tab('More');
+    await this.tap(/Profile and settings/);
+  }
+
+  async signOut() {
+    await this.openProfile();
+    await this.tap('Sign out');
   }
 
   set(change: Partial<Controls>) {
