@@ -107,6 +107,7 @@ export const type = {
   heading: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 24 },
   input: { fontFamily: fonts.regular, fontSize: 16 },
   button: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 20 },
+  message: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
   strong: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 20 },
   body: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
   label: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 18 },

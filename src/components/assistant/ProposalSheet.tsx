@@ -1,0 +1,102 @@
+import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ActionCard } from '@galet/contract/api';
+import { TERMS } from '@galet/contract/terms';
+import { useProposal } from '../../hooks/chat/useProposal';
+import { Button } from '../common/Button';
+import { CommandButton } from '../common/CommandButton';
+import { DetailRows } from '../common/DetailRows';
+import { Notice } from '../common/Notice';
+import { ReviewButton, ReviewSummary } from '../common/ReviewSummary';
+import { Sheet } from '../common/Sheet';
+import { Text } from '../common/Text';
+
+interface Props {
+  messageId: string;
+  card: ActionCard;
+  onClose(): void;
+}
+
+function ExpiredSheet({ card, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const minutes = TERMS.actionCardMinutes;
+  return (
+    <Sheet
+      title={card.title}
+      onClose={onClose}
+      footer={<Button label={t('assistant.card.back')} onPress={onClose} />}
+    >
+      <Notice
+        tone="warning"
+        message={t('assistant.card.expired', { minutes })}
+      />
+    </Sheet>
+  );
+}
+
+function OpenSheet({ messageId, card, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { confirm, reject, refusal } = useProposal();
+
+  async function decide(
+    command: typeof confirm | typeof reject,
+  ): Promise<void> {
+    const outcome = await command.run({ params: { id: messageId } });
+    if (outcome.status === 'done') {
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet
+      title={card.title}
+      locked={confirm.busy}
+      onClose={onClose}
+      footer={
+        <>
+          {confirm.review ? (
+            <ReviewButton command={confirm} />
+          ) : (
+            <CommandButton
+              command={confirm}
+              label={t('common.confirm')}
+              icon={Fingerprint}
+              disabled={reject.busy}
+              onPress={() => decide(confirm)}
+            />
+          )}
+          <CommandButton
+            command={reject}
+            label={t('assistant.card.reject')}
+            variant="quiet"
+            disabled={confirm.busy}
+            onPress={() => decide(reject)}
+          />
+        </>
+      }
+    >
+      {refusal && <Notice tone="danger" message={refusal} />}
+      {confirm.offline && (
+        <Notice tone="warning" message={t('state.offlineActions')} />
+      )}
+      {confirm.review ? (
+        <ReviewSummary request={confirm.review.request} />
+      ) : (
+        <DetailRows rows={card.details} />
+      )}
+      <Text variant="small" color="secondary" align="center">
+        {t('assistant.card.promise')}
+      </Text>
+    </Sheet>
+  );
+}
+
+/** The confirm card: the only way from the assistant's words to an action. */
+export function ProposalSheet(props: Props): ReactNode {
+  return props.card.expired ? (
+    <ExpiredSheet {...props} />
+  ) : (
+    <OpenSheet {...props} />
+  );
+}
