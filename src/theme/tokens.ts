@@ -83,6 +83,7 @@ export const sizes = {
   raisedButton: 56,
   bottomBar: 64,
   avatar: 72,
+  qrCode: 200,
   menu: 240,
 } as const;
 

@@ -23,6 +23,11 @@ export function RowGroup({ children, ...rest }: ViewProps): ReactNode {
   );
 }
 
+/** One row of a long list, as a card of its own. */
+export function RowCard({ children }: { children: ReactNode }): ReactNode {
+  return <View style={[styles.card, styles.listed]}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
   card: {
     borderRadius: radii.lg,
@@ -30,6 +35,7 @@ const styles = StyleSheet.create({
     boxShadow: shadows.card,
   },
   padded: { padding: spacing.lg },
+  listed: { marginBottom: spacing.sm },
   divider: {
     height: 1,
     marginHorizontal: spacing.lg,

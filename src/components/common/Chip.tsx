@@ -11,6 +11,7 @@ interface Props {
   onPress(): void;
   selected?: boolean;
   disabled?: boolean;
+  'aria-label'?: string;
   /** After the label. */
   icon?: LucideIcon;
 }

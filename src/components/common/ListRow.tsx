@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing, type Tone } from '../../theme/tokens';
 import { IconTile } from './IconTile';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -17,6 +17,8 @@ export interface ListRowProps {
   leading?: ReactNode;
   /** In place of the chevron; null for nothing. */
   trailing?: ReactNode;
+  /** At the end of the title's line. */
+  aside?: ReactNode;
   /** Under the caption. */
   children?: ReactNode;
   onPress?(): void;
@@ -34,7 +36,12 @@ export function ListRow(props: ListRowProps): ReactNode {
     <>
       {icon ? <IconTile icon={icon} tone={props.tone} /> : props.leading}
       <Column gap="none" fill>
-        <Text variant="button">{props.title}</Text>
+        <Row gap="sm" align="flex-start">
+          <Text variant="button" fill>
+            {props.title}
+          </Text>
+          {props.aside}
+        </Row>
         {props.caption ? (
           <Text variant="small" color="secondary">
             {props.caption}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Mandate } from '@galet/contract/api';
+import { useMandates } from '../../hooks/payments/useDebits';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormat } from '../../hooks/useFormat';
+import { Avatar } from '../common/Avatar';
+import { ListRow } from '../common/ListRow';
+import { RemoteView } from '../common/RemoteView';
+import { Text } from '../common/Text';
+import { MenuSection } from '../profile/MenuSection';
+
+function MandateRow({ mandate }: { mandate: Mandate }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const format = useFormat();
+  const { id, creditorName, blocked, capCents } = mandate;
+  const allowed =
+    capCents === null
+      ? t('debits.allowed')
+      : t('debits.cap.upTo', { amount: format.euros(capCents) });
+  return (
+    <ListRow
+      leading={<Avatar name={creditorName} />}
+      title={creditorName}
+      onPress={() => navigation.navigate('Mandate', { id })}
+    >
+      <Text variant="small" color={blocked ? 'danger' : 'secondary'}>
+        {blocked ? t('debits.blocked') : allowed}
+      </Text>
+    </ListRow>
+  );
+}
+
+export function MandateList(): ReactNode {
+  const { t } = useTranslation();
+  const remote = useMandates();
+  return (
+    <RemoteView remote={remote} skeleton={{ rows: 2 }}>
+      {({ items }) => (
+        <MenuSection title={t('debits.mandates')}>
+          {items.map(mandate => (
+            <MandateRow key={mandate.id} mandate={mandate} />
+          ))}
+        </MenuSection>
+      )}
+    </RemoteView>
+  );
+}

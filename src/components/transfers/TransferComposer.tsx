@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Transfer } from '@galet/contract/api';
+import { useTransferForm } from '../../hooks/payments/useTransferForm';
+import { useTransferSending } from '../../hooks/payments/useTransferSending';
+import { useFormat } from '../../hooks/useFormat';
+import { useHiddenAmounts } from '../../hooks/useHiddenAmounts';
+import { useHome } from '../../hooks/useHome';
+import type { StackParams } from '../../navigation/types';
+import { CommandButton } from '../common/CommandButton';
+import { Screen } from '../common/Screen';
+import { AmountField } from '../form/AmountField';
+import { TextField } from '../form/TextField';
+import { PayeeField } from './PayeeField';
+import { ScheduleFields } from './ScheduleFields';
+import { TransferReview } from './TransferReview';
+
+interface Props {
+  wanted: StackParams['Transfer'];
+  onSent(transfer: Transfer): void;
+}
+
+export function TransferComposer({ wanted, onSent }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { mask } = useHiddenAmounts();
+  const home = useHome().data;
+  const form = useTransferForm(wanted);
+  const { command, submit } = useTransferSending(form, onSent);
+  const { control } = form;
+
+  if (command.review) {
+    return <TransferReview command={command} review={command.review} />;
+  }
+  return (
+    <Screen
+      title={t('shortcuts.Transfer')}
+      footer={
+        <CommandButton
+          command={command}
+          label={t('common.continue')}
+          onPress={submit}
+        />
+      }
+    >
+      <PayeeField control={control} onPicked={() => form.setFocus('amount')} />
+      <AmountField
+        control={control}
+        name="amount"
+        label={t('transfer.amount')}
+        hint={
+          home &&
+          t('transfer.available', {
+            amount: mask(format.money(home.availableCents)),
+          })
+        }
+      />
+      <TextField
+        control={control}
+        name="label"
+        label={t('transfer.label')}
+        placeholder={t('transfer.labelPlaceholder')}
+      />
+      {home && <ScheduleFields control={control} today={home.today} />}
+    </Screen>
+  );
+}

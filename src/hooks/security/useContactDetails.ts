@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+import type { Residence } from '@galet/contract/api';
+import { changeAddress, changePhone } from '../../services/contactDetails';
+import { digits, RESIDENCE_RULES } from '../../utils/validation';
+import { useAppForm } from '../useAppForm';
+import { useSubmission, type Submission } from '../useSubmission';
+
+const codeSchema = object({ code: digits() });
+const addressSchema = object(RESIDENCE_RULES);
+
+export function usePhoneChange(
+  phone: string,
+  onDone: () => void,
+): Submission<{ code: string }> {
+  const { t } = useTranslation();
+  const form = useAppForm({ schema: codeSchema, defaultValues: { code: '' } });
+  return useSubmission(form, changePhone, {
+    request: ({ code }) => ({ body: { phone, code } }),
+    success: t('contact.phoneChanged'),
+    onDone,
+  });
+}
+
+export function useAddressChange(
+  country: string,
+  onDone: () => void,
+): Submission<Residence> {
+  const { t } = useTranslation();
+  const form = useAppForm({
+    schema: addressSchema,
+    defaultValues: { street: '', postalCode: '', city: '', country },
+    draft: 'address',
+  });
+  return useSubmission(form, changeAddress, {
+    request: body => ({ body }),
+    success: t('contact.addressChanged'),
+    onDone,
+  });
+}

@@ -1,0 +1,46 @@
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatIban } from '@galet/contract/iban';
+import { Button } from '../../components/common/Button';
+import { RemoteView } from '../../components/common/RemoteView';
+import { Screen } from '../../components/common/Screen';
+import { BankDetailRows } from '../../components/documents/BankDetailRows';
+import { PaymentCode } from '../../components/documents/PaymentCode';
+import { useBankDetails } from '../../hooks/payments/useDocuments';
+import { useTextSharing } from '../../hooks/useTextSharing';
+
+export function ReceiveScreen(): ReactNode {
+  const { t } = useTranslation();
+  const share = useTextSharing();
+  const remote = useBankDetails();
+  const { data } = remote;
+  return (
+    <Screen
+      title={t('menu.Receive')}
+      remote={remote}
+      footer={
+        data && (
+          <Button
+            label={t('receive.share')}
+            icon={Share}
+            onPress={() =>
+              share(
+                `${data.holder}\nIBAN ${formatIban(data.iban)}\nBIC ${data.bic}`,
+              )
+            }
+          />
+        )
+      }
+    >
+      <RemoteView remote={remote} skeleton={{ blocks: [300], rows: 3 }}>
+        {details => (
+          <>
+            <PaymentCode />
+            <BankDetailRows details={details} />
+          </>
+        )}
+      </RemoteView>
+    </Screen>
+  );
+}
