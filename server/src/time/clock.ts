@@ -23,3 +23,7 @@ export function after(
 export function latest(one: Date, other: Date): Date {
   return one > other ? one : other;
 }
+
+export function minutesSince(instant: Date, now: Date): number {
+  return Math.floor((now.getTime() - instant.getTime()) / 60_000);
+}

@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
 import { TERMS } from '@galet/contract/terms';
+import { addDays, firstOfNextMonth } from './days';
 
 const HOUR_MS = 3_600_000;
 
@@ -23,4 +24,15 @@ export function instantOf(day: string, hour = 0, minute = 0): Date {
   return DateTime.fromISO(day, { zone: TERMS.timeZone })
     .set({ hour, minute })
     .toJSDate();
+}
+
+/** The next time that Paris clocks show this hour. */
+export function nextTime(now: Date, hour: number): Date {
+  const today = instantOf(dayOf(now), hour);
+  return today > now ? today : instantOf(addDays(dayOf(now), 1), hour);
+}
+
+/** Midnight at the start of the next month. */
+export function nextMonthStart(now: Date): Date {
+  return instantOf(firstOfNextMonth(dayOf(now)));
 }

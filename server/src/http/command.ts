@@ -1,0 +1,137 @@
+import type { Answer, RouteName } from '@galet/contract/api';
+import {
+  askConfirmation,
+  spendSignature,
+  verifySignature,
+  type Prompt,
+} from '../auth/confirmation';
+import { digest } from '../auth/secrets';
+import type { Bank, Tx } from '../bank';
+import { transact } from '../db/transaction';
+import { headerOf } from './headers';
+import { findAnswer, intentOf, storeAnswer } from './idempotency';
+import { callOf, type Call, type Guard, type Route } from './route';
+
+type Eventually<Value> = Value | Promise<Value>;
+
+interface Steps<Name extends RouteName, Prepared, Checked> extends Guard {
+  /** Makes the Idempotency-Key header required. */
+  movesMoney?: true;
+  /** The answer holds a token or a code, so it is never stored for replay. */
+  secret?: true;
+  /** Before the transaction: calls outside, and counts that must survive a refusal. */
+  prepare?(bank: Bank, call: Call<Name>, signed: boolean): Promise<Prepared>;
+  /** Locks, reads and applies the rules. It changes nothing. */
+  check?(tx: Tx, call: Call<Name>, prepared: Prepared): Promise<Checked>;
+  /** What the customer is asked to sign; null when this request needs no passkey. */
+  passkey?(checked: Checked, call: Call<Name>): Prompt | null;
+}
+
+interface Effect<Name extends RouteName, Checked> {
+  run(tx: Tx, call: Call<Name>, checked: Checked): Eventually<Answer<Name>>;
+}
+
+interface Revelation<Name extends RouteName, Checked> {
+  /** In place of `run`: fetches a secret from outside once the transaction has ended. */
+  reveal(bank: Bank, checked: Checked): Promise<Answer<Name>>;
+}
+
+type Outcome<Checked> =
+  { answer: unknown } | { prompt: Prompt } | { checked: Checked };
+
+/**
+ * A signed-in route that changes something. In one transaction: a known idempotency key gives
+ * its answer again; else the rules are checked, then the passkey, then the effect is written
+ * with its key.
+ */
+export function command<
+  Name extends RouteName,
+  Prepared = undefined,
+  Checked = Prepared,
+>(
+  name: Name,
+  steps: Steps<Name, Prepared, Checked> &
+    (Effect<Name, Checked> | Revelation<Name, Checked>),
+): Route {
+  const { access, owns, movesMoney, passkey } = steps;
+  return {
+    name,
+    guard: { access, owns },
+    movesMoney,
+    mayAskPasskey: passkey !== undefined,
+    async handle(bank, request, reply) {
+      const call = callOf<Name>(request);
+      const fingerprint = digest(
+        JSON.stringify([name, call.params, call.body]),
+      );
+      const intent = steps.secret
+        ? undefined
+        : intentOf(request, name, fingerprint, movesMoney);
+
+      const early =
+        intent &&
+        steps.prepare &&
+        (await transact(bank, tx => findAnswer(tx, intent)));
+      if (early) {
+        return early.answer;
+      }
+      const signature =
+        passkey &&
+        (await verifySignature(
+          bank,
+          call.session,
+          headerOf(request, 'passkey-assertion'),
+        ));
+      const prepared = (await steps.prepare?.(
+        bank,
+        call,
+        signature !== undefined,
+      )) as Prepared;
+
+      const outcome = await transact(
+        bank,
+        async (tx): Promise<Outcome<Checked>> => {
+          const replay = intent && (await findAnswer(tx, intent));
+          if (replay) {
+            return replay;
+          }
+          const checked = (
+            steps.check ? await steps.check(tx, call, prepared) : prepared
+          ) as Checked;
+          const prompt = passkey?.(checked, call);
+          if (
+            prompt &&
+            !(
+              signature &&
+              (await spendSignature(tx, call.session, fingerprint, signature))
+            )
+          ) {
+            return { prompt };
+          }
+          if (!('run' in steps)) {
+            return { checked };
+          }
+          const answer = await steps.run(tx, call, checked);
+          if (intent) {
+            await storeAnswer(tx, intent, answer);
+          }
+          return { answer };
+        },
+      );
+
+      if ('prompt' in outcome) {
+        reply.status(428);
+        return askConfirmation(
+          bank,
+          call.session,
+          fingerprint,
+          outcome.prompt,
+          call.language,
+        );
+      }
+      return 'answer' in outcome
+        ? outcome.answer
+        : (steps as Revelation<Name, Checked>).reveal(bank, outcome.checked);
+    },
+  };
+}

@@ -1,0 +1,85 @@
+import type { FastifyRequest } from 'fastify';
+import type { RouteName } from '@galet/contract/api';
+import type { Tx } from '../bank';
+import { inOrder, takeTurns } from '../db/transaction';
+import { LIMITS } from '../limits';
+import { headerOf } from './headers';
+import { refuseRequest } from './refusals';
+
+interface Key {
+  loginId: string;
+  route: RouteName;
+  key: string;
+}
+
+interface Intent extends Key {
+  fingerprint: string;
+}
+
+interface Stored {
+  fingerprint: string;
+  answer: unknown;
+}
+
+export function intentOf(
+  request: FastifyRequest,
+  route: RouteName,
+  fingerprint: string,
+  required = false,
+): Intent | undefined {
+  const key = headerOf(request, 'idempotency-key');
+  if (key ? key.length > LIMITS.idempotencyKeyLength : required) {
+    throw refuseRequest('idempotency_key_required');
+  }
+  return key
+    ? { loginId: request.session.loginId, route, key, fingerprint }
+    : undefined;
+}
+
+/** Waits for any request in flight with the same key, then reads what it left. */
+async function claim(
+  tx: Tx,
+  { loginId, route, key }: Key,
+): Promise<Stored | undefined> {
+  const [, [stored]] = await inOrder(tx, [
+    takeTurns(`${loginId} ${route} ${key}`),
+    tx.db
+      .selectFrom('idempotencyKeys')
+      .select(['fingerprint', 'answer'])
+      .where('loginId', '=', loginId)
+      .where('route', '=', route)
+      .where('key', '=', key),
+  ]);
+  return stored;
+}
+
+export async function findAnswer(
+  tx: Tx,
+  intent: Intent,
+): Promise<{ answer: unknown } | undefined> {
+  const stored = await claim(tx, intent);
+  if (stored && stored.fingerprint !== intent.fingerprint) {
+    throw refuseRequest('idempotency_conflict');
+  }
+  return stored && { answer: stored.answer ?? undefined };
+}
+
+export async function storeAnswer(
+  tx: Tx,
+  intent: Intent,
+  answer: unknown,
+): Promise<void> {
+  await tx.db
+    .insertInto('idempotencyKeys')
+    .values({ ...intent, answer: JSON.stringify(answer ?? null) })
+    .execute();
+}
+
+/** Gives the key's answer or, if it has none, makes sure that it never will. */
+export async function settleKey(tx: Tx, key: Key): Promise<unknown> {
+  const stored = await claim(tx, key);
+  if (!stored) {
+    await storeAnswer(tx, { ...key, fingerprint: 'retired' }, null);
+  }
+  return stored?.answer ?? null;
+}
