@@ -1,0 +1,15 @@
+import type { Job } from '../jobs/job';
+
+/** Spending that is new or has changed, for the coach to weigh after the payment is answered. */
+export const SPENDING_CHANGED: Job<{ transactionIds: string[] }> = {
+  name: 'spending-changed',
+};
+
+export const MONEY_RECEIVED: Job<{ transactionIds: string[] }> = {
+  name: 'money-received',
+};
+
+/** Money moved on an account that is closing or closed. */
+export const CLOSING_CHANGED: Job<{ customerId: string }> = {
+  name: 'closing-changed',
+};
