@@ -1,0 +1,136 @@
+import { sql } from 'kysely';
+import type {
+  ExpectedMovement,
+  Forecast,
+  SavingsAccount,
+} from '@galet/contract/api';
+import type { Language } from '@galet/contract/language';
+import type { Reader } from '../bank';
+import { upcomingDebitsOf } from '../debits/list';
+import { availableCents, currentAccount } from '../ledger/accounts';
+import type { TransactionRow } from '../ledger/tables';
+import { nextFeeOf } from '../plans/overview';
+import { findSavings } from '../savings/savings';
+import { addDays, dayInMonth, monthOf, shiftMonth } from '../time/days';
+import { dayOf, instantOf } from '../time/paris';
+import { nameOf } from '../transactions/present';
+import { TITLES } from '../transactions/titles';
+import { scheduledTransfersOf } from '../transfers/orders';
+import { runsUntil } from '../transfers/schedule';
+import {
+  forecastMonth,
+  HISTORY_DAYS,
+  type PastMovement,
+} from './forecast/forecast';
+
+const HORIZON_DAYS = 45;
+
+type PastRow = Pick<
+  TransactionRow,
+  'day' | 'merchant' | 'title' | 'amountCents' | 'category' | 'kind'
+> & { planned: boolean };
+
+async function historyOf(
+  { db }: Reader,
+  accountId: string,
+  today: string,
+  language: Language,
+): Promise<PastMovement[]> {
+  const { rows } = await sql<PastRow>`
+    select day, merchant, title, category, kind, amount_cents + sign(amount_cents)::int * fee_cents as amount_cents,
+      case when kind = 'transfer_out' then (select order_id is not null from transfers where id = source_id)
+           else coalesce(title in ('auto_saving', 'plan_fee'), false) end as planned
+    from transactions
+    where account_id = ${accountId} and occurred_at >= ${instantOf(addDays(today, -HISTORY_DAYS))} and status <> 'failed'
+    order by occurred_at`.execute(db);
+  return rows.map(row => ({ ...row, name: nameOf(row, language) }));
+}
+
+function monthly(
+  firstDay: string,
+  dayOfMonth: number,
+  movement: Omit<ExpectedMovement, 'day'>,
+): ExpectedMovement[] {
+  return [
+    firstDay,
+    dayInMonth(shiftMonth(monthOf(firstDay), 1), dayOfMonth),
+  ].map(day => ({ ...movement, day }));
+}
+
+function autoSavings(
+  savings: SavingsAccount | null,
+  language: Language,
+): ExpectedMovement[] {
+  const amountCents = -Math.min(
+    savings?.auto?.amountCents ?? 0,
+    savings?.roomCents ?? 0,
+  );
+  return savings?.auto && amountCents < 0
+    ? monthly(savings.auto.nextOn, savings.auto.dayOfMonth, {
+        name: TITLES.auto_saving[language],
+        amountCents,
+        source: 'saving',
+      })
+    : [];
+}
+
+/** What the bank already knows will leave the account. */
+async function commitmentsOf(
+  reader: Reader,
+  customerId: string,
+  lastDay: string,
+  language: Language,
+): Promise<ExpectedMovement[]> {
+  const [transfers, debits, fee, savings] = await Promise.all([
+    scheduledTransfersOf(reader, customerId),
+    upcomingDebitsOf(reader, customerId, language),
+    nextFeeOf(reader, customerId),
+    findSavings(reader, customerId),
+  ]);
+  return [
+    ...transfers.flatMap(transfer =>
+      runsUntil(transfer, lastDay).map((day): ExpectedMovement => ({
+        day,
+        name: transfer.payeeName,
+        amountCents: -transfer.amountCents,
+        source: 'transfer',
+      })),
+    ),
+    ...debits
+      .filter(debit => !debit.returnMessage)
+      .map((debit): ExpectedMovement => ({
+        day: debit.dueOn,
+        name: debit.creditorName,
+        amountCents: -debit.amountCents,
+        source: 'direct_debit',
+      })),
+    ...(fee
+      ? monthly(fee.on, 1, {
+          name: TITLES.plan_fee[language],
+          amountCents: -fee.amountCents,
+          source: 'plan_fee',
+        })
+      : []),
+    ...autoSavings(savings, language),
+  ].filter(movement => movement.day <= lastDay);
+}
+
+export async function forecastOf(
+  reader: Reader,
+  customerId: string,
+  language: Language,
+): Promise<Forecast> {
+  const today = dayOf(reader.now);
+  const account = await currentAccount(reader, customerId);
+  const [history, known] = await Promise.all([
+    historyOf(reader, account.id, today, language),
+    commitmentsOf(reader, customerId, addDays(today, HORIZON_DAYS), language),
+  ]);
+  return forecastMonth({
+    today,
+    openedOn: account.openedOn,
+    availableCents: availableCents(account),
+    history,
+    known,
+  });
+}

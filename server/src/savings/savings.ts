@@ -1,0 +1,210 @@
+import type {
+  AutoSaving,
+  SavingsAccount,
+  SavingsMove,
+} from '@galet/contract/api';
+import type { Reader, Tx } from '../bank';
+import { newId } from '../db/ids';
+import { availableCents, type Account } from '../ledger/accounts';
+import {
+  openCustomerBooks,
+  type Books,
+  type CustomerBooks,
+} from '../ledger/Books';
+import { newAccount } from '../ledger/newAccount';
+import { saveOption } from '../plans/optionRows';
+import { dayOf } from '../time/paris';
+import { nextAutoSaving, nextYearEnd } from './calendar';
+import { accruedCentsUntil, rateOn } from './interest';
+import { moveWhatFits, payInterest, roomCents } from './moves';
+import { refuse } from './refusals';
+
+export async function findSavings(
+  { db, now }: Reader,
+  customerId: string,
+): Promise<SavingsAccount | null> {
+  const row = await db
+    .selectFrom('savings')
+    .innerJoin('accounts', 'accounts.customerId', 'savings.id')
+    .select([
+      'accounts.id',
+      'iban',
+      'planCode',
+      'balanceCents',
+      'interestBasis',
+      'autoCents',
+      'autoDay',
+      'autoAt',
+    ])
+    .where('savings.id', '=', customerId)
+    .where('kind', '=', 'savings')
+    .$narrowType<{ iban: string }>()
+    .executeTakeFirst();
+  if (!row) {
+    return null;
+  }
+  const { id, iban, planCode, balanceCents, autoCents, autoDay, autoAt } = row;
+  const today = dayOf(now);
+  return {
+    id,
+    userId: customerId,
+    iban,
+    kind: 'savings',
+    balanceCents,
+    currency: 'EUR',
+    planCode,
+    rateBps: rateOn(today),
+    status: 'open',
+    accruedCents: accruedCentsUntil(row, today),
+    roomCents: roomCents(row),
+    auto:
+      autoCents && autoDay && autoAt
+        ? { amountCents: autoCents, dayOfMonth: autoDay, nextOn: dayOf(autoAt) }
+        : null,
+  };
+}
+
+export async function savingsOf(
+  reader: Reader,
+  customerId: string,
+): Promise<SavingsAccount> {
+  const savings = await findSavings(reader, customerId);
+  if (!savings) {
+    throw refuse('no_savings');
+  }
+  return savings;
+}
+
+async function lockSavings(
+  tx: Tx,
+  customerId: string,
+): Promise<CustomerBooks & { savings: Account }> {
+  const locked = await openCustomerBooks(tx, customerId);
+  const savings = locked.books.openSavings(customerId);
+  if (!savings) {
+    throw refuse('no_savings');
+  }
+  return { ...locked, savings };
+}
+
+export async function openSavings(
+  tx: Tx,
+  customerId: string,
+): Promise<SavingsAccount> {
+  const { books, account } = await openCustomerBooks(tx, customerId);
+  if (!books.openSavings(customerId)) {
+    await books.save(
+      tx.db
+        .insertInto('accounts')
+        .values(newAccount(tx, customerId, 'savings', account.planCode))
+        .onConflict(conflict =>
+          conflict
+            .columns(['customerId', 'kind'])
+            .doUpdateSet({ status: 'open', closedOn: null }),
+        ),
+      tx.db
+        .insertInto('savings')
+        .values({ id: customerId, interestAt: nextYearEnd(tx.now) }),
+    );
+    tx.announce(customerId, 'savings', 'account', 'plan');
+  }
+  return savingsOf(tx, customerId);
+}
+
+export interface CheckedMove extends SavingsMove {
+  books: Books;
+  customerId: string;
+}
+
+export async function checkMove(
+  tx: Tx,
+  customerId: string,
+  move: SavingsMove,
+): Promise<CheckedMove> {
+  const { books, account, savings } = await lockSavings(tx, customerId);
+  const movable = Math.max(
+    availableCents(move.direction === 'in' ? account : savings),
+    0,
+  );
+  if (move.amountCents > movable) {
+    throw refuse('insufficient_funds', movable);
+  }
+  if (move.direction === 'in' && move.amountCents > roomCents(savings)) {
+    throw refuse('savings_cap', roomCents(savings));
+  }
+  return { ...move, books, customerId };
+}
+
+export async function moveSavings(
+  tx: Tx,
+  { books, customerId, direction, amountCents }: CheckedMove,
+): Promise<SavingsAccount> {
+  const isIn = direction === 'in';
+  moveWhatFits(
+    books,
+    customerId,
+    isIn ? amountCents : -amountCents,
+    `savings:${newId()}`,
+    isIn ? 'to_savings' : 'from_savings',
+  );
+  await books.save();
+  return savingsOf(tx, customerId);
+}
+
+export async function setAutoSaving(
+  tx: Tx,
+  customerId: string,
+  auto: AutoSaving | null,
+): Promise<SavingsAccount> {
+  await lockSavings(tx, customerId);
+  await tx.db
+    .updateTable('savings')
+    .set({
+      autoCents: auto && auto.amountCents,
+      autoDay: auto && auto.dayOfMonth,
+      autoAt: auto && nextAutoSaving(auto.dayOfMonth, tx.now),
+    })
+    .where('id', '=', customerId)
+    .execute();
+  tx.announce(customerId, 'savings', 'coach');
+  return savingsOf(tx, customerId);
+}
+
+/** Pays the interest earned so far and moves everything to the current account. */
+export async function windUpSavings(
+  books: Books,
+  savings: Account,
+): Promise<void> {
+  const { tx } = books;
+  const { customerId } = savings;
+  const today = dayOf(tx.now);
+  const cause = newId();
+  payInterest(
+    books,
+    savings,
+    accruedCentsUntil(savings, today),
+    `interest:${cause}`,
+    today,
+  );
+  moveWhatFits(
+    books,
+    customerId,
+    -savings.balanceCents,
+    `savings:${cause}`,
+    'from_savings',
+  );
+  await books.save(
+    tx.db
+      .updateTable('accounts')
+      .set({ status: 'closed', closedOn: today })
+      .where('id', '=', savings.id),
+    tx.db.deleteFrom('savings').where('id', '=', customerId),
+  );
+  await saveOption(tx, customerId, 'round_up', false);
+  tx.announce(customerId, 'savings', 'account', 'coach');
+}
+
+export async function closeSavings(tx: Tx, customerId: string): Promise<void> {
+  const { books, savings } = await lockSavings(tx, customerId);
+  await windUpSavings(books, savings);
+}

@@ -1,0 +1,9 @@
+export interface SavingsTables {
+  savings: {
+    id: string;
+    interestAt: Date;
+    autoCents: number | null;
+    autoDay: number | null;
+    autoAt: Date | null;
+  };
+}

@@ -1,0 +1,194 @@
+import type { NewTransfer } from '@galet/contract/api';
+import { formatMoney } from '@galet/contract/format';
+import { TERMS } from '@galet/contract/terms';
+import type { Detail, Prompt, Warning } from '../auth/confirmation';
+import type { Bank, Tx } from '../bank';
+import { fullName } from '../customers/customers';
+import { requireNoHold } from '../customers/holds';
+import { insertRows, updateRows } from '../db/bulk';
+import { availableCents } from '../ledger/accounts';
+import { openBooks, requireNotClosed, type Books } from '../ledger/Books';
+import { checkName, nameWarnings } from '../payees/nameCheck';
+import {
+  capLeftCents,
+  payeeDetails,
+  payeeOf,
+  updatePayee,
+} from '../payees/payees';
+import { en, fr, inEach, type Words } from '../text/words';
+import { dayOf, instantOf } from '../time/paris';
+import { draftTransfer, obstacleTo, pay, payerAndPayee } from './pay';
+import { refuse } from './refusals';
+import { readSchedule, waitingFor } from './schedule';
+import type { PayeeRow, TransferRow } from './tables';
+
+export interface CheckedTransfer {
+  books: Books;
+  transfer: TransferRow;
+  payee: PayeeRow;
+  payerName: string;
+  prompt: Prompt;
+}
+
+const SCAM_WARNING: Warning = {
+  code: 'possible_scam',
+  en: 'This is a large sum for a payee you have just added. If someone is urging you on, even in Galet’s name, stop: it may be a scam.',
+  fr: 'C’est une somme importante pour un bénéficiaire tout juste ajouté. Si quelqu’un vous presse, même au nom de Galet, arrêtez : c’est peut-être une arnaque.',
+};
+
+function whenItLeaves({
+  mode,
+  executeOn,
+  recurrence,
+  endDate,
+}: TransferRow): Words {
+  if (mode !== 'recurring') {
+    return mode === 'instant'
+      ? { en: 'Now', fr: 'Maintenant' }
+      : inEach(say => say.fullDay(executeOn));
+  }
+  const every =
+    recurrence === 'weekly'
+      ? { en: 'Weekly', fr: 'Chaque semaine' }
+      : { en: 'Monthly', fr: 'Chaque mois' };
+  return {
+    en: `${every.en} from ${en.fullDay(executeOn)}${endDate ? ` to ${en.fullDay(endDate)}` : ''}`,
+    fr: `${every.fr} à partir du ${fr.fullDay(executeOn)}${endDate ? `, jusqu’au ${fr.fullDay(endDate)}` : ''}`,
+  };
+}
+
+function promptFor(
+  transfer: TransferRow,
+  payee: PayeeRow,
+  warnings: Warning[],
+): Prompt {
+  const { amountCents, label } = transfer;
+  const labelRow: Detail[] = label
+    ? [[{ en: 'Label', fr: 'Libellé' }, label]]
+    : [];
+  return {
+    en: `Send ${en.euros(amountCents)} to ${payee.name}`,
+    fr: `Envoyer ${fr.euros(amountCents)} à ${payee.name}`,
+    details: [
+      [
+        { en: 'Amount', fr: 'Montant' },
+        inEach((_, language) => formatMoney(amountCents, language)),
+      ],
+      ...payeeDetails(payee),
+      ...labelRow,
+      [{ en: 'When', fr: 'Date' }, whenItLeaves(transfer)],
+      [
+        { en: 'Fee', fr: 'Frais' },
+        inEach((_, language) => formatMoney(0, language)),
+      ],
+    ],
+    warnings,
+  };
+}
+
+/** Scheduling is how a scammer would have a victim step round the new-payee cap. */
+function looksLikeAScam(
+  { mode, amountCents, executeOn }: TransferRow,
+  { cappedUntil }: PayeeRow,
+): boolean {
+  return (
+    mode !== 'instant' &&
+    amountCents > TERMS.newPayeeCapCents &&
+    instantOf(executeOn, TERMS.scheduledRunHour) < cappedUntil
+  );
+}
+
+function requirePayableNow(
+  books: Books,
+  transfer: TransferRow,
+  payee: PayeeRow,
+): void {
+  const obstacle = obstacleTo(books, transfer);
+  if (obstacle === 'no_such_account') {
+    throw refuse(obstacle);
+  }
+  if (obstacle) {
+    throw refuse(obstacle, availableCents(books.current(transfer.customerId)));
+  }
+  const capLeft = capLeftCents(payee, books.tx.now);
+  if (capLeft !== null && transfer.amountCents > capLeft) {
+    throw refuse('new_payee_cap', capLeft, payee.cappedUntil);
+  }
+}
+
+/** Asks again whose the account is, so that the warning to sign is today's. */
+export async function refreshNameCheck(
+  bank: Bank,
+  customerId: string,
+  payeeId: string,
+): Promise<void> {
+  const payee = await payeeOf(bank, customerId, payeeId);
+  const nameCheck = await checkName(bank, payee);
+  if (
+    nameCheck.result !== payee.nameCheck.result ||
+    nameCheck.name !== payee.nameCheck.name
+  ) {
+    await updatePayee(bank, payee.id, { nameCheck });
+  }
+}
+
+export async function checkTransfer(
+  tx: Tx,
+  customerId: string,
+  request: NewTransfer,
+): Promise<CheckedTransfer> {
+  const { payeeId, amountCents, label } = request;
+  const books = await openBooks(tx, payerAndPayee(customerId, payeeId));
+  const account = books.current(customerId);
+  const payee = await payeeOf(tx, customerId, payeeId);
+  requireNotClosed(account);
+  const { identity } = await requireNoHold(tx, customerId, 'emergency');
+
+  const transfer = draftTransfer(
+    account,
+    payee,
+    { ...readSchedule(request, dayOf(tx.now)), amountCents, label },
+    tx.now,
+  );
+  if (transfer.mode === 'instant') {
+    requirePayableNow(books, transfer, payee);
+  }
+  const warnings = [
+    ...nameWarnings(payee.nameCheck),
+    ...(looksLikeAScam(transfer, payee) ? [SCAM_WARNING] : []),
+  ];
+  transfer.acceptedWarnings = warnings.map(warning => warning.code);
+  return {
+    books,
+    transfer,
+    payee,
+    payerName: fullName(identity),
+    prompt: promptFor(transfer, payee, warnings),
+  };
+}
+
+export async function createTransfer(
+  tx: Tx,
+  { books, transfer, payee, payerName }: CheckedTransfer,
+): Promise<TransferRow> {
+  const isInstant = transfer.mode === 'instant';
+  const created = isInstant
+    ? pay(books, transfer, payerName)
+    : { ...transfer, ...waitingFor(transfer.executeOn, tx.now) };
+  const counted =
+    isInstant && capLeftCents(payee, tx.now) !== null
+      ? transfer.amountCents
+      : 0;
+  await books.save(
+    ...insertRows('transfers', [created]),
+    ...updateRows('payees', [
+      {
+        id: payee.id,
+        usedAt: tx.now,
+        capUsedCents: payee.capUsedCents + counted,
+      },
+    ]),
+  );
+  tx.announce(transfer.customerId, 'transfers', 'payees', 'account', 'coach');
+  return created;
+}
