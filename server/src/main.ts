@@ -1,0 +1,46 @@
+import { buildServer } from './buildServer';
+import { runDueEveryMinute } from './due/everyMinute';
+import { refuseRequest } from './http/refusals';
+import { serveConsole } from './production/console';
+import { readEnvironment, ServerEnvironment } from './production/environment';
+import { LOGGER, monitor } from './production/monitoring';
+import { productionParts } from './production/parts';
+
+const DRAIN_MS = 25_000;
+
+const env = readEnvironment(ServerEnvironment);
+const parts = await productionParts(env);
+const tls = env.TLS_KEY_FILE
+  ? { https: { key: env.TLS_KEY_FILE, cert: env.TLS_CERTIFICATE_FILE } }
+  : {};
+const server = await buildServer(
+  parts,
+  { ...tls, logger: LOGGER, trustProxy: env.TRUSTED_PROXIES },
+  serveConsole,
+);
+const { app, bank } = server;
+
+app.addHook('onRequest', (request, _, done) => {
+  done(
+    request.protocol === 'https' || request.url === '/health'
+      ? undefined
+      : refuseRequest('https_required'),
+  );
+});
+await monitor(server, env.METRICS_HOST, env.METRICS_PORT);
+await app.listen({ host: env.HOST, port: env.PORT });
+const stopDueWork = runDueEveryMinute(bank);
+
+async function drain(): Promise<void> {
+  app.log.info('draining');
+  setTimeout(() => process.exit(1), DRAIN_MS).unref();
+  // A connection that was busy when the drain began would otherwise idle until its keep-alive ends.
+  setInterval(() => app.server.closeIdleConnections(), 100).unref();
+  await stopDueWork();
+  await app.close();
+  await parts.push.close();
+  app.log.info('stopped');
+  process.exit(0);
+}
+
+process.once('SIGTERM', drain).once('SIGINT', drain);

@@ -1,0 +1,43 @@
+import { CHORES, WORKERS } from './background';
+import type { Bank, Outside } from './bank';
+import { migrate } from './db/migrate';
+import { createPool, queryBuilderOn } from './db/pool';
+import { enlistChores } from './due/chores';
+import { JobQueue } from './jobs/JobQueue';
+import { LIMITS } from './limits';
+import { LiveBus } from './live/LiveBus';
+
+export type BankParts = Outside & Pick<Bank, 'settings' | 'classifier'>;
+
+export interface OpenBank extends Bank {
+  close(): Promise<void>;
+}
+
+export async function openBank(
+  parts: BankParts,
+  log: Bank['log'],
+): Promise<OpenBank> {
+  const { databaseUrl, clock } = parts;
+  await migrate(databaseUrl);
+  const pool = createPool(databaseUrl, LIMITS.databaseConnections);
+  const bank: OpenBank = {
+    ...parts,
+    log,
+    pool,
+    db: queryBuilderOn(pool),
+    jobs: new JobQueue(databaseUrl, WORKERS, () => bank),
+    live: new LiveBus(databaseUrl, pool),
+    get now() {
+      return clock.now();
+    },
+    async close() {
+      await bank.jobs.stop();
+      await bank.live.stop();
+      await pool.end();
+    },
+  };
+  await enlistChores(bank, CHORES);
+  await bank.jobs.start();
+  await bank.live.start();
+  return bank;
+}
