@@ -1,0 +1,83 @@
+import { afterAll, beforeAll, expect } from 'vitest';
+import { audit } from '@galet/server/ledger/audit';
+import type { BankParts } from '@galet/server/openBank';
+import { after, type Elapsed } from '@galet/server/time/clock';
+import { dayOf, instantOf } from '@galet/server/time/paris';
+import type { StaffRole } from '@galet/contract/api';
+import { createScratchDatabase, queryOnce } from '../../dev/database';
+import type { NewCustomer } from '../../dev/sandbox/schemas';
+import { startSandbox } from '../../dev/sandbox/startSandbox';
+import { StrictCaller, TestCustomer } from './TestCustomer';
+
+export const ZOE = { name: 'Zoé Durand', iban: 'DE89370400440532013000' };
+
+interface Options {
+  /** A Paris day; the clock starts at 10:00. */
+  start?: string;
+  parts?: Partial<BankParts>;
+}
+
+/** The server's own routes over a scratch database, with stand-ins for the outside world. */
+export async function startFakeBackend({
+  start = '2027-01-12',
+  parts,
+}: Options = {}) {
+  const database = await createScratchDatabase();
+  const { url, sandbox, stop } = await startSandbox({
+    databaseUrl: database.url,
+    port: 0,
+    start: instantOf(start, 10),
+    parts,
+    logger: { level: 'error' },
+  });
+  const { bank, standIns } = sandbox;
+  return {
+    ...standIns,
+    url,
+    sandbox,
+    bank,
+    databaseUrl: database.url,
+    visitor: () => new StrictCaller(sandbox),
+    async customer(details: NewCustomer = {}) {
+      return TestCustomer.signedIn(
+        sandbox,
+        await sandbox.openCustomer(details),
+      );
+    },
+    async staff(role: StaffRole, name?: string) {
+      const caller = new StrictCaller(sandbox);
+      return Object.assign(caller, {
+        id: (await sandbox.signInStaff(caller, role, name)).userId,
+      });
+    },
+    today: () => dayOf(bank.now),
+    /** Moves the clock to a Paris day and time, and does the work due by then. */
+    goTo: (day: string, hour = 10, minute = 0) =>
+      sandbox.moveClock(instantOf(day, hour, minute)),
+    wait: (elapsed: Elapsed) => sandbox.moveClock(after(bank.now, elapsed)),
+    settle: () => bank.jobs.flush({ retries: true }),
+    sql: (text: string, values?: unknown[]) =>
+      queryOnce(database.url, text, values),
+    /** Every backend ends with the audit. */
+    async stop() {
+      await stop();
+      const findings = await audit(database.url);
+      await database.drop();
+      expect(findings.filter(({ offenders }) => offenders.length > 0)).toEqual(
+        [],
+      );
+    },
+  };
+}
+
+export type FakeBackend = Awaited<ReturnType<typeof startFakeBackend>>;
+
+/** One backend, and so one clock, for the enclosing file or `describe`. */
+export function fakeBackend(options?: Options) {
+  const backend = {} as FakeBackend;
+  beforeAll(async () => {
+    Object.assign(backend, await startFakeBackend(options));
+  });
+  afterAll(() => backend.stop());
+  return backend;
+}

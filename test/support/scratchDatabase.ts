@@ -1,0 +1,1 @@
+export { createScratchDatabase } from '../../dev/database';
