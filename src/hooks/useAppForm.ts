@@ -21,6 +21,8 @@ interface FormOptions<Values extends FieldValues> {
   draft?: string;
   /** The form's field for each of the server's that is named otherwise. */
   serverFields?: Record<string, Path<Values>>;
+  /** `onChange` shows errors while typing. By default they wait for the first submit. */
+  mode?: 'onSubmit' | 'onChange';
 }
 
 export interface AppForm<
@@ -36,12 +38,14 @@ export function useAppForm<Values extends FieldValues>({
   defaultValues,
   draft,
   serverFields = {},
+  mode = 'onSubmit',
 }: FormOptions<Values>): AppForm<Values> {
   const dispatch = useAppDispatch();
   const [drafted] = useState(() =>
     dispatch((_, getState) => (draft ? getState().cache.drafts[draft] : {})),
   );
   const form = useForm<Values>({
+    mode,
     resolver: yupResolver(schema) as Resolver<Values>,
     defaultValues: { ...defaultValues, ...drafted } as DefaultValues<Values>,
   });

@@ -53,6 +53,17 @@ export interface Command<Name extends RouteName> extends CommandState {
   run(parts: Parts<Name>): Promise<Outcome<Reply<Name>>>;
 }
 
+/** For `run(…).then`: the step that follows a success. */
+export function whenDone<Data>(
+  next: (data: Data) => void,
+): (outcome: Outcome<Data>) => void {
+  return outcome => {
+    if (outcome.status === 'done') {
+      next(outcome.data);
+    }
+  };
+}
+
 /** The one way to change something at the bank. */
 export function useCommand<Name extends RouteName>(
   mutation: Mutation<Name>,

@@ -52,6 +52,12 @@ export const tierGradients: Record<PlanCode, readonly [string, string]> = {
   top: ['#1F2937', '#0B1120'],
 };
 
+/** Laid over a blocked card. */
+export const frostGradient = [
+  'rgba(239, 246, 255, 0.82)',
+  'rgba(191, 219, 254, 0.62)',
+] as const;
+
 export const radii = {
   sm: 8,
   input: 10,

@@ -20,7 +20,9 @@ export function ChoiceSheet<Value extends string>({
   const [search, setSearch] = useState('');
   const [shown, setShown] = useState(PAGE);
   const isLong = choices.length > PAGE;
-  const found = choices.filter(({ label }) => matchesSearch(label, search));
+  const found = choices.filter(({ label, caption = '' }) =>
+    [label, caption].some(text => matchesSearch(text, search)),
+  );
 
   return (
     <Sheet

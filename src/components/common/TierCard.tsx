@@ -1,25 +1,22 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { PLAN_NAMES, PLANS, type PlanCode } from '@galet/contract/plans';
-import { TERMS } from '@galet/contract/terms';
 import { useFormat } from '../../hooks/useFormat';
-import { colors, sizes } from '../../theme/tokens';
+import { windowDays } from '../../utils/plans';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { TickList } from './TickList';
 import { accentOf, TierSurface } from './TierSurface';
 
 interface Props {
   plan: PlanCode;
   /** Before the name, such as a tick or the mark. */
   leading?: ReactNode;
+  children?: ReactNode;
 }
 
-const HOURS_A_DAY = 24;
-
 /** A tier's price, limits and cover. */
-export function TierCard({ plan, leading }: Props): ReactNode {
+export function TierCard({ plan, leading, children }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const terms = PLANS[plan];
@@ -27,11 +24,11 @@ export function TierCard({ plan, leading }: Props): ReactNode {
   const features = [
     t('tiers.payments', {
       amount: format.euros(terms.paymentLimitMaxCents),
-      days: TERMS.paymentWindowHours / HOURS_A_DAY,
+      days: windowDays('payment'),
     }),
     t('tiers.withdrawals', {
       amount: format.euros(terms.withdrawalLimitMaxCents),
-      days: TERMS.withdrawalWindowHours / HOURS_A_DAY,
+      days: windowDays('withdrawal'),
     }),
     terms.foreignFeeBps > 0
       ? t('tiers.foreignFee', { percent: format.percent(terms.foreignFeeBps) })
@@ -55,20 +52,8 @@ export function TierCard({ plan, leading }: Props): ReactNode {
         </Row>
         <Text color="onDark">{t(`tiers.pitch.${plan}`)}</Text>
       </Column>
-      <Column gap="xs">
-        {features.map(feature => (
-          <Row key={feature} gap="sm" align="flex-start">
-            <View style={styles.tick}>
-              <Check color={colors[accent]} size={sizes.iconSmall} />
-            </View>
-            <Text variant="small" color="onDark" fill>
-              {feature}
-            </Text>
-          </Row>
-        ))}
-      </Column>
+      <TickList lines={features} color="onDark" tickColor={accent} />
+      {children}
     </TierSurface>
   );
 }
-
-const styles = StyleSheet.create({ tick: { paddingTop: 1 } });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { PlanCode } from '@galet/contract/plans';
 import { useDevice } from '../../hooks/useDevice';
 import {
@@ -13,6 +13,7 @@ import { Mark } from './Mark';
 
 interface Props {
   plan: PlanCode;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
@@ -23,11 +24,11 @@ export function accentOf(plan: PlanCode): ColorName {
 }
 
 /** A card in a tier's gradient, with the pebbles as a watermark. */
-export function TierSurface({ plan, children }: Props): ReactNode {
+export function TierSurface({ plan, style, children }: Props): ReactNode {
   const { Gradient } = useDevice();
   const gradient = tierGradients[plan];
   return (
-    <View style={[styles.surface, { backgroundColor: gradient[1] }]}>
+    <View style={[styles.surface, { backgroundColor: gradient[1] }, style]}>
       <Gradient
         colors={gradient}
         style={[StyleSheet.absoluteFill, styles.ground]}
