@@ -1,0 +1,65 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Snowflake from 'lucide-react-native/icons/snowflake';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDevice } from '../../hooks/useDevice';
+import {
+  colors,
+  frostGradient,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+} from '../../theme/tokens';
+import { Appear } from '../common/Appear';
+import { Row } from '../common/Layout';
+import { Text } from '../common/Text';
+
+const FLAKES = [
+  { size: 132, place: { top: -36, right: -28 } },
+  { size: 84, place: { bottom: -18, left: -14 } },
+];
+
+/** The ice over a blocked card. */
+export function Frost(): ReactNode {
+  const { t } = useTranslation();
+  const { Gradient } = useDevice();
+  return (
+    <Gradient
+      colors={frostGradient}
+      style={[StyleSheet.absoluteFill, styles.ice]}
+    >
+      {FLAKES.map(({ size, place }) => (
+        <View key={size} style={[styles.flake, place]}>
+          <Snowflake color={colors.card} size={size} strokeWidth={0.75} />
+        </View>
+      ))}
+      <Appear>
+        <Row gap="sm" style={styles.badge}>
+          <Lock color={colors.primary} size={sizes.icon} />
+          <Text variant="button" color="primary">
+            {t('cards.status.blocked')}
+          </Text>
+        </Row>
+      </Appear>
+    </Gradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  ice: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.xl,
+    overflow: 'hidden',
+  },
+  flake: { position: 'absolute', opacity: 0.7 },
+  badge: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+    boxShadow: shadows.raised,
+  },
+});

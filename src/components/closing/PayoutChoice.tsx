@@ -1,0 +1,57 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatIban } from '@galet/contract/iban';
+import { usePayees } from '../../hooks/payments/usePayees';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormat } from '../../hooks/useFormat';
+import { Button } from '../common/Button';
+import { ChoiceList } from '../common/ChoiceList';
+import { Notice } from '../common/Notice';
+import { RemoteView } from '../common/RemoteView';
+import { Section } from '../common/Section';
+
+interface Props {
+  cents: number;
+  payeeId: string | undefined;
+  onChange(payeeId: string): void;
+}
+
+export function PayoutChoice({ cents, payeeId, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const payees = usePayees();
+  const title =
+    cents > 0
+      ? t('closing.sendTo', { amount: format.money(cents) })
+      : t('closing.sendRestTo');
+  return (
+    <Section title={title}>
+      <RemoteView remote={payees} skeleton={{ rows: 2 }}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <Notice message={t('closing.noPayee')} />
+          ) : (
+            <ChoiceList
+              label={title}
+              choices={items.map(({ id, name, iban }) => ({
+                value: id,
+                label: name,
+                caption: formatIban(iban),
+              }))}
+              value={payeeId}
+              onChange={onChange}
+            />
+          )
+        }
+      </RemoteView>
+      <Button
+        label={t('closing.addPayee')}
+        icon={Plus}
+        variant="quiet"
+        onPress={() => navigation.navigate('AddPayee')}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Answer } from '@galet/contract/api';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormat } from '../../hooks/useFormat';
+import { useHiddenAmounts } from '../../hooks/useHiddenAmounts';
+import { CATEGORY_LOOKS } from '../../theme/categories';
+import { RowGroup } from '../common/Card';
+import { ListRow } from '../common/ListRow';
+import { Section } from '../common/Section';
+
+const SHOWN = 3;
+
+export function SuggestedCaps({
+  items,
+  suggestions,
+}: Answer<'GET /goals'>): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { mask } = useHiddenAmounts();
+  const navigation = useAppNavigation();
+  const uncapped = suggestions.filter(
+    ({ category }) => !items.some(goal => goal.category === category),
+  );
+  return (
+    uncapped.length > 0 && (
+      <Section title={t('goals.suggested')}>
+        <RowGroup>
+          {uncapped
+            .slice(0, SHOWN)
+            .map(({ category, amountCents, averageCents }) => (
+              <ListRow
+                key={category}
+                {...CATEGORY_LOOKS[category]}
+                title={t('goals.suggestion', {
+                  category: t(`categories.${category}`),
+                  amount: format.euros(amountCents),
+                })}
+                caption={mask(
+                  t('goals.average', { amount: format.euros(averageCents) }),
+                )}
+                onPress={() =>
+                  navigation.navigate('Goal', { category, amountCents })
+                }
+              />
+            ))}
+        </RowGroup>
+      </Section>
+    )
+  );
+}
