@@ -8,7 +8,7 @@
     />
     <title>Galet</title>
     <link rel="icon" href="../../src/assets/images/mark.svg" />
-    <link rel="stylesheet" href="./fonts.css" />
+    <link rel="stylesheet" href="../../console/web/base.css" />
     <link rel="stylesheet" href="./phone.css" />
     <link rel="stylesheet" href="./panel/panel.css" />
   </head>

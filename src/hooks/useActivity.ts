@@ -8,8 +8,11 @@ import { useAppDispatch } from './useStore';
 const THROTTLE_MS = 20_000;
 
 const noteActivity: AppThunk = (dispatch, getState) => {
-  const { status, keptAliveAt } = getState().session;
-  if (isIdleSince(keptAliveAt) || Date.now() - keptAliveAt < THROTTLE_MS) {
+  const { status, keptAliveAt, idleMs } = getState().session;
+  if (
+    isIdleSince(keptAliveAt, idleMs) ||
+    Date.now() - keptAliveAt < THROTTLE_MS
+  ) {
     return;
   }
   if (status === 'active' || status === 'readOnly') {

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { expireSession } from '../store/sessionThunks';
-import { IDLE_MS, isIdleSince } from '../utils/idle';
+import { isIdleSince } from '../utils/idle';
 import { useOffline } from './useOffline';
 import { useSession } from './useSession';
 import { useAppDispatch, useAppSelector } from './useStore';
@@ -12,6 +12,7 @@ export function useIdleExpiry(): void {
   const offline = useOffline();
   const { status, isOpen } = useSession();
   const keptAliveAt = useAppSelector(state => state.session.keptAliveAt);
+  const idleMs = useAppSelector(state => state.session.idleMs);
 
   useEffect(() => {
     if (!isOpen) {
@@ -19,11 +20,11 @@ export function useIdleExpiry(): void {
     }
     const timer = setTimeout(
       () => dispatch(expireSession()),
-      keptAliveAt + IDLE_MS - Date.now(),
+      keptAliveAt + idleMs - Date.now(),
     );
     // Timers sleep while the app is in the background.
     const waking = AppState.addEventListener('change', () => {
-      if (isIdleSince(keptAliveAt)) {
+      if (isIdleSince(keptAliveAt, idleMs)) {
         void dispatch(expireSession());
       }
     });
@@ -31,7 +32,7 @@ export function useIdleExpiry(): void {
       clearTimeout(timer);
       waking.remove();
     };
-  }, [dispatch, isOpen, keptAliveAt]);
+  }, [dispatch, idleMs, isOpen, keptAliveAt]);
 
   useEffect(() => {
     if (status === 'readOnly' && !offline) {

@@ -69,7 +69,10 @@ export function asFailure(error: ApiFailure | SerializedError): ApiFailure {
 export function defineQuery<Name extends RouteName>(
   route: Name,
   topics: Topic[],
-  options: QueryOptions<Name> = {},
+  options: QueryOptions<Name> & {
+    /** Forgotten as soon as nothing shows it, so the next view asks again. */
+    fleeting?: boolean;
+  } = {},
 ): Query<Name> {
   const { caller = 'session' } = options;
   const name = `${route} as ${caller}` as 'read';
@@ -84,6 +87,7 @@ export function defineQuery<Name extends RouteName>(
           snapshotKey: snapshotKey(parts as Parts<Name>),
         }),
         providesTags: [...topics, EVERYTHING],
+        ...(options.fleeting && { keepUnusedDataFor: 0 }),
       }),
     }),
   });

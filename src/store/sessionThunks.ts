@@ -8,13 +8,13 @@ import {
 import { selectLanguage } from './slices/settings';
 import type { AppThunk, Outside } from './types';
 
-export function beginSession({
-  token,
-  userId,
-}: Pick<SignedIn, 'token' | 'userId'>): AppThunk<Promise<void>> {
+export function beginSession(
+  { token, userId }: Pick<SignedIn, 'token' | 'userId'>,
+  idleMs?: number,
+): AppThunk<Promise<void>> {
   return async (dispatch, _, { secrets }) => {
     await secrets.write('session', token);
-    dispatch(signedIn({ userId, at: Date.now() }));
+    dispatch(signedIn({ userId, at: Date.now(), idleMs }));
   };
 }
 

@@ -91,6 +91,8 @@ export const sizes = {
   avatar: 72,
   qrCode: 200,
   menu: 240,
+  /** The widest that a sheet, a toast or a bubble gets. */
+  reading: 560,
 } as const;
 
 export const shadows = {

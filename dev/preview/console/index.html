@@ -3,9 +3,13 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <title>Galet console</title>
+    <title>Galet</title>
     <link rel="icon" href="../../../src/assets/images/mark.svg" />
-    <link rel="stylesheet" href="../fonts.css" />
+    <link rel="stylesheet" href="./sandboxBar.css" />
   </head>
-  <body></body>
+  <body>
+    <div id="console"></div>
+    <aside id="sandbox" aria-label="Sandbox" lang="en"></aside>
+    <script type="module" src="./main.tsx"></script>
+  </body>
 </html>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
-import { colors, radii, spacing, tones } from '../../theme/tokens';
+import { colors, radii, sizes, spacing, tones } from '../../theme/tokens';
 import { Column } from '../common/Layout';
 import { Text } from '../common/Text';
 
@@ -62,7 +62,7 @@ export function Enclosure({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  lane: { width: '88%', maxWidth: 560 },
+  lane: { width: '88%', maxWidth: sizes.reading },
   bubble: {
     maxWidth: '100%',
     paddingHorizontal: spacing.md,

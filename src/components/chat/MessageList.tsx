@@ -20,9 +20,10 @@ import { OutgoingBubble } from './OutgoingBubble';
 interface Props<Item extends Message, Body extends Written> {
   /** Oldest first. */
   messages: readonly Item[];
-  outbox: Outbox<Body>;
+  /** Absent from a conversation that is only read. */
+  outbox?: Outbox<Body>;
   /** Whether the other side wrote it. */
-  isReply(message: Item): boolean;
+  isReply?(message: Item): boolean;
   renderMessage(message: Item): ReactNode;
   outgoingVoice?(body: Body): Voice;
   today?: string;
@@ -36,18 +37,23 @@ const FOLLOW_WITHIN = 0.3;
 export function MessageList<Item extends Message, Body extends Written>(
   props: Props<Item, Body>,
 ): ReactNode {
-  const { messages, outbox, outgoingVoice = () => 'ours' } = props;
+  const {
+    messages,
+    outbox,
+    isReply = () => false,
+    outgoingVoice = () => 'ours',
+  } = props;
   const { t } = useTranslation();
   const animated = !useReducedMotion();
   const list = useRef<FlashListRef<Item | Outgoing<Body>>>(null);
   const days = useMemo(() => dayOpeners(messages), [messages]);
-  useSpokenReplies(messages.filter(props.isReply));
+  useSpokenReplies(messages.filter(isReply));
 
   useEffect(() => {
-    if (outbox.sendingId) {
+    if (outbox?.sendingId) {
       list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
     }
-  }, [outbox.sendingId]);
+  }, [outbox?.sendingId]);
 
   return (
     <FlashList
@@ -55,7 +61,7 @@ export function MessageList<Item extends Message, Body extends Written>(
       role="group"
       aria-label={t('chat.messages')}
       tabIndex={0}
-      data={[...messages, ...outbox.outgoing]}
+      data={[...messages, ...(outbox?.outgoing ?? [])]}
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
@@ -74,15 +80,15 @@ export function MessageList<Item extends Message, Body extends Written>(
                 <DayHeading day={day} today={props.today} />
               </Row>
             )}
-            {'body' in item ? (
-              <OutgoingBubble
-                message={item}
-                voice={outgoingVoice(item.body)}
-                outbox={outbox}
-              />
-            ) : (
-              props.renderMessage(item)
-            )}
+            {'body' in item
+              ? outbox && (
+                  <OutgoingBubble
+                    message={item}
+                    voice={outgoingVoice(item.body)}
+                    outbox={outbox}
+                  />
+                )
+              : props.renderMessage(item)}
           </Column>
         );
       }}

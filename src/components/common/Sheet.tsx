@@ -5,7 +5,7 @@ import { Modal, ScrollView, StyleSheet } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { colors, radii, spacing } from '../../theme/tokens';
+import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { resumeToast } from '../../utils/toast';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -115,6 +115,7 @@ export function Sheet(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   sheet: {
+    maxWidth: sizes.reading,
     backgroundColor: colors.page,
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { radii, shadows, spacing } from '../../theme/tokens';
+import { radii, shadows, sizes, spacing } from '../../theme/tokens';
 import type { ToastKind } from '../../utils/toast';
 import { Notice, type NoticeTone } from './Notice';
 
@@ -37,7 +37,8 @@ const styles = StyleSheet.create({
   // Taps go through, so a toast never stands between the user and Back.
   layer: { pointerEvents: 'none', overflow: 'hidden' },
   slot: {
-    alignSelf: 'stretch',
+    width: '100%',
+    maxWidth: sizes.reading,
     paddingHorizontal: spacing.gutter,
     pointerEvents: 'none',
   },

@@ -1,4 +1,5 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { IDLE_MS } from '../../utils/idle';
 
 export interface SessionState {
   /** `readOnly` shows the cache behind the phone's own unlock, with no token. */
@@ -7,6 +8,8 @@ export interface SessionState {
   epoch: number;
   /** When the server last heard of a touch, by the phone's clock. */
   keptAliveAt: number;
+  /** How long it lasts with no touch. Staff get longer than customers. */
+  idleMs: number;
   /** A system prompt is up, which makes the app inactive without leaving it. */
   prompting: boolean;
 }
@@ -15,6 +18,7 @@ const initialState: SessionState = {
   status: 'signedOut',
   epoch: 0,
   keptAliveAt: 0,
+  idleMs: IDLE_MS,
   prompting: false,
 };
 
@@ -22,10 +26,14 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    signedIn(state, action: PayloadAction<{ userId: string; at: number }>) {
+    signedIn(
+      state,
+      action: PayloadAction<{ userId: string; at: number; idleMs?: number }>,
+    ) {
       state.status = 'active';
       state.epoch += 1;
       state.keptAliveAt = action.payload.at;
+      state.idleMs = action.payload.idleMs ?? IDLE_MS;
     },
     sessionExpired(state) {
       state.status = 'expired';

@@ -14,3 +14,8 @@
   font-family: Figtree-Bold;
   src: url('../../src/assets/fonts/Figtree-Bold.ttf');
 }
+
+/* On phones, a multiline field grows with its text by itself. */
+textarea {
+  field-sizing: content;
+}

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { useReconnection } from '../src/hooks/useReconnection';
+import { useSession } from '../src/hooks/useSession';
+import { useAddress } from './hooks/useAddress';
+import { InvitationPage } from './pages/InvitationPage';
+import { SignInPage } from './pages/SignInPage';
+import { Workspace } from './pages/Workspace';
+
+export function Console(): ReactNode {
+  const { isOpen } = useSession();
+  const invitation = useAddress().get('invitation');
+  useReconnection();
+
+  if (invitation) {
+    return <InvitationPage key={invitation} token={invitation} />;
+  }
+  return isOpen ? <Workspace /> : <SignInPage />;
+}

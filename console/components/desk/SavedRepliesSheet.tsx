@@ -1,0 +1,136 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import type { SavedReply } from '@galet/contract/api';
+import { Button } from '../../../src/components/common/Button';
+import { RowGroup } from '../../../src/components/common/Card';
+import { Column, Row } from '../../../src/components/common/Layout';
+import { ListRow } from '../../../src/components/common/ListRow';
+import { RemoteView } from '../../../src/components/common/RemoteView';
+import { SearchBar } from '../../../src/components/common/SearchBar';
+import { Segmented } from '../../../src/components/common/Segmented';
+import { Sheet } from '../../../src/components/common/Sheet';
+import { Text } from '../../../src/components/common/Text';
+import { matchesSearch } from '../../../src/utils/choices';
+import { useLanguageChoices } from '../../hooks/useLanguageChoices';
+import {
+  useReplyRemoval,
+  useSavedReplies,
+  type ReplyText,
+} from '../../hooks/useSavedReplies';
+import { useWords } from '../../hooks/useWords';
+import { GuardedButton } from '../common/GuardedButton';
+import { NewReplySheet } from './NewReplySheet';
+
+interface Props {
+  /** The customer's language, and what the agent has typed so far. */
+  start: ReplyText;
+  onPick(text: string): void;
+  onClose(): void;
+}
+
+function ReplyRow(props: { reply: SavedReply; onPress(): void }): ReactNode {
+  const t = useWords();
+  const { id, title, text } = props.reply;
+  return (
+    <Row gap="none">
+      <Column fill>
+        <ListRow title={title} trailing={null} onPress={props.onPress}>
+          <Text variant="small" color="secondary" numberOfLines={2}>
+            {text}
+          </Text>
+        </ListRow>
+      </Column>
+      <Row>
+        <GuardedButton
+          label={t('remove')}
+          accessibilityLabel={t('removeNamed', { name: title })}
+          question={t('replies.removeQuestion', { title })}
+          consequence={t('replies.removeConsequence')}
+          command={useReplyRemoval()}
+          request={{ params: { id } }}
+        />
+      </Row>
+    </Row>
+  );
+}
+
+export function SavedRepliesSheet({
+  start,
+  onPick,
+  onClose,
+}: Props): ReactNode {
+  const t = useWords();
+  const replies = useSavedReplies();
+  const languages = useLanguageChoices();
+  const [language, setLanguage] = useState(start.language);
+  const [search, setSearch] = useState('');
+  const [adding, setAdding] = useState(false);
+  const found = replies.data?.items.filter(
+    reply =>
+      reply.language === language &&
+      matchesSearch(reply.title + reply.text, search),
+  );
+
+  return (
+    <Sheet
+      title={t('replies.title')}
+      tall
+      onClose={onClose}
+      header={
+        <Row>
+          <Column fill>
+            <SearchBar
+              label={t('translation:common.search')}
+              value={search}
+              onChange={setSearch}
+            />
+          </Column>
+          <Segmented
+            label={t('translation:profile.language')}
+            choices={languages}
+            value={language}
+            onChange={setLanguage}
+          />
+        </Row>
+      }
+      footer={
+        <Button
+          label={t('replies.new')}
+          icon={Plus}
+          variant="secondary"
+          onPress={() => setAdding(true)}
+        />
+      }
+    >
+      <RemoteView remote={{ ...replies, data: found }}>
+        {items =>
+          items.length === 0 ? (
+            <Text color="secondary" align="center">
+              {t(search ? 'translation:common.noMatch' : 'replies.empty')}
+            </Text>
+          ) : (
+            <RowGroup>
+              {items.map(reply => (
+                <ReplyRow
+                  key={reply.id}
+                  reply={reply}
+                  onPress={() => {
+                    onPick(reply.text);
+                    onClose();
+                  }}
+                />
+              ))}
+            </RowGroup>
+          )
+        }
+      </RemoteView>
+      {adding && (
+        <NewReplySheet
+          start={{ ...start, language }}
+          onSaved={reply => setLanguage(reply.language)}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,92 @@
+import Check from 'lucide-react-native/icons/check';
+import Hand from 'lucide-react-native/icons/hand';
+import { useEffect, type ReactNode } from 'react';
+import type { ThreadSummary } from '@galet/contract/api';
+import { CommandButton } from '../../../src/components/common/CommandButton';
+import { RemoteStandIn } from '../../../src/components/common/RemoteView';
+import { useSession } from '../../../src/hooks/useSession';
+import {
+  useClaim,
+  useClosing,
+  useThread,
+  type Queues,
+} from '../../hooks/useThreads';
+import { useWords } from '../../hooks/useWords';
+import { Middle } from '../frame/Blank';
+import { Pane } from '../frame/Pane';
+import { ThreadChat } from './ThreadChat';
+
+interface Props {
+  line: ThreadSummary;
+  queues: Queues;
+  onClosed(): void;
+}
+
+export function ThreadPane({ line, queues, onClosed }: Props): ReactNode {
+  const t = useWords();
+  const { userId } = useSession();
+  const thread = useThread(line.id, queues.lines);
+  const claim = useClaim();
+  const closing = useClosing();
+  const { id, status, agentId, agentName, language } = thread.data ?? line;
+  const isMine = status === 'claimed' && agentId === userId;
+
+  const { show } = queues;
+  useEffect(() => {
+    if (isMine) {
+      show('mine');
+    }
+  }, [isMine, show]);
+
+  async function close(): Promise<void> {
+    if ((await closing.run({ params: { id } })).status === 'done') {
+      onClosed();
+    }
+  }
+
+  const standing = isMine
+    ? t('desk.status.mine')
+    : t(`desk.status.${status}`, { name: agentName });
+  return (
+    <Pane
+      title={line.customerName}
+      caption={`${standing} · ${t(`languages.${language}`)}`}
+      focused
+      scroll={false}
+      actions={
+        <>
+          {status === 'waiting' && (
+            <CommandButton
+              command={claim}
+              label={t('desk.claim')}
+              icon={Hand}
+              compact
+              onPress={() => claim.run({ params: { id } })}
+            />
+          )}
+          {isMine && (
+            <CommandButton
+              command={closing}
+              label={t('desk.close')}
+              icon={Check}
+              variant="secondary"
+              compact
+              onPress={close}
+            />
+          )}
+        </>
+      }
+    >
+      {thread.data ? (
+        <ThreadChat
+          thread={thread.data}
+          canReply={isMine || status === 'waiting'}
+        />
+      ) : (
+        <Middle>
+          <RemoteStandIn remote={thread} />
+        </Middle>
+      )}
+    </Pane>
+  );
+}

@@ -1,0 +1,44 @@
+import { useState, type ReactNode } from 'react';
+import type { ReviewSummary } from '@galet/contract/api';
+import { RemoteView } from '../../../src/components/common/RemoteView';
+import { useFormat } from '../../../src/hooks/useFormat';
+import { useIdentityReview } from '../../hooks/useReviews';
+import { useWords } from '../../hooks/useWords';
+import { Pane } from '../frame/Pane';
+import { Candidates } from './Candidates';
+import { DeclaredIdentity } from './DeclaredIdentity';
+import { PhotoPair } from './PhotoPair';
+import { Verdicts } from './Verdicts';
+
+export function ReviewPane({ line }: { line: ReviewSummary }): ReactNode {
+  const t = useWords();
+  const format = useFormat();
+  const remote = useIdentityReview(line.id);
+  const [customerId, setCustomerId] = useState<string>();
+  return (
+    <Pane
+      title={line.name}
+      caption={`${t(`reviews.kinds.${line.kind}`)} · ${format.instant(line.submittedAt)}`}
+      focused
+      footer={
+        remote.data && <Verdicts review={remote.data} customerId={customerId} />
+      }
+    >
+      <RemoteView remote={remote} skeleton={{ blocks: [320], rows: 2 }}>
+        {review => (
+          <>
+            <PhotoPair photos={review.photos} />
+            <DeclaredIdentity review={review} />
+            {review.kind === 'recovery' && (
+              <Candidates
+                candidates={review.candidates}
+                chosenId={customerId}
+                onChoose={setCustomerId}
+              />
+            )}
+          </>
+        )}
+      </RemoteView>
+    </Pane>
+  );
+}

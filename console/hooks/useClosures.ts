@@ -1,0 +1,42 @@
+import { object } from 'yup';
+import type { Closure, List } from '@galet/contract/api';
+import { TERMS } from '@galet/contract/terms';
+import { useAppForm } from '../../src/hooks/useAppForm';
+import { useCommand, type Command } from '../../src/hooks/useCommand';
+import { useRemote, type Remote } from '../../src/hooks/useRemote';
+import { parseDay } from '../../src/utils/days';
+import { requiredText, textRule } from '../../src/utils/validation';
+import { addClosure, listClosures, removeClosure } from '../services/desk';
+import type { Submission } from './submission';
+import { useWords } from './useWords';
+
+export function useClosures(): Remote<List<Closure>> {
+  return useRemote(listClosures, {});
+}
+
+export function useClosureRemoval(): Command<'DELETE /staff/closures/:day'> {
+  const t = useWords();
+  return useCommand(removeClosure, { success: t('closures.removed') });
+}
+
+export function useNewClosure(): Submission<Closure> {
+  const t = useWords();
+  const form = useAppForm({
+    schema: object({
+      day: textRule(typed => !parseDay(typed) && t('closures.badDay')),
+      reason: requiredText(TERMS.labelMaxLength),
+    }),
+    defaultValues: { day: '', reason: '' },
+  });
+  const command = useCommand(addClosure, {
+    success: t('closures.added'),
+    onRefusal: form.showRefusal,
+  });
+  const submit = form.handleSubmit(async ({ day, reason }) => {
+    const body = { day: parseDay(day) ?? day, reason };
+    if ((await command.run({ body })).status === 'done') {
+      form.reset();
+    }
+  });
+  return { form, command, submit };
+}

@@ -1,0 +1,52 @@
+import { object } from 'yup';
+import type { List, SavedReply } from '@galet/contract/api';
+import { TERMS } from '@galet/contract/terms';
+import { useAppForm } from '../../src/hooks/useAppForm';
+import { useCommand, type Command } from '../../src/hooks/useCommand';
+import { useRemote, type Remote } from '../../src/hooks/useRemote';
+import { requiredText } from '../../src/utils/validation';
+import {
+  addSavedReply,
+  listSavedReplies,
+  removeSavedReply,
+} from '../services/desk';
+import type { Submission } from './submission';
+import { useWords } from './useWords';
+
+export type ReplyText = Pick<SavedReply, 'language' | 'text'>;
+
+const NEW_REPLY = object({
+  title: requiredText(TERMS.nameMaxLength),
+  text: requiredText(TERMS.messageMaxLength),
+});
+
+export function useSavedReplies(): Remote<List<SavedReply>> {
+  return useRemote(listSavedReplies, {});
+}
+
+export function useReplyRemoval(): Command<'DELETE /staff/saved-replies/:id'> {
+  const t = useWords();
+  return useCommand(removeSavedReply, { success: t('replies.removed') });
+}
+
+export function useNewReply(
+  start: ReplyText,
+  onSaved: (reply: SavedReply) => void,
+): Submission<Omit<SavedReply, 'id'>> {
+  const t = useWords();
+  const form = useAppForm({
+    schema: NEW_REPLY,
+    defaultValues: { title: '', ...start },
+  });
+  const command = useCommand(addSavedReply, {
+    success: t('replies.added'),
+    onRefusal: form.showRefusal,
+  });
+  const submit = form.handleSubmit(async body => {
+    const outcome = await command.run({ body });
+    if (outcome.status === 'done') {
+      onSaved(outcome.data);
+    }
+  });
+  return { form, command, submit };
+}

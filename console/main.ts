@@ -1,0 +1,4 @@
+import { launchConsole } from './launch';
+import { browserPasskeys } from './web/browserPasskeys';
+
+await launchConsole(browserPasskeys);
