@@ -55,7 +55,9 @@ function toRemote<Data>(
     fetching: state.isFetching,
     updatedAt: snapshot?.at ?? state.fulfilledTimeStamp,
     async refresh() {
-      await state.refetch();
+      if (!state.isUninitialized) {
+        await state.refetch();
+      }
     },
   };
 }

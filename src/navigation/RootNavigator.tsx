@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType, ReactNode } from 'react';
+import { VerdictSheet } from '../components/transfers/VerdictSheet';
 import { usePushDelivery } from '../hooks/usePush';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useSession } from '../hooks/useSession';
@@ -58,6 +59,7 @@ export function RootNavigator(): ReactNode {
         )}
       </Stack.Navigator>
       <PushDelivery />
+      {isOpen && <VerdictSheet />}
     </NavigationContainer>
   );
 }

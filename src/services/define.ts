@@ -16,6 +16,7 @@ export type ItemOf<Name extends RouteName> =
 export interface QueryState<Data> {
   currentData?: Data;
   error?: ApiFailure | SerializedError;
+  isUninitialized: boolean;
   isFetching: boolean;
   fulfilledTimeStamp?: number;
   refetch(): PromiseLike<unknown>;

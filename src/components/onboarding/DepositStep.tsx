@@ -14,7 +14,7 @@ import { StepScreen, type StepProps } from './StepScreen';
 export function DepositStep({ applying }: StepProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { form, paying, submitting, pay, submit } = useDepositStep(applying);
+  const { payment, submitting, submit } = useDepositStep(applying);
   const deposit = applying.remote.data?.deposit;
 
   if (deposit?.status === 'authorized') {
@@ -49,10 +49,10 @@ export function DepositStep({ applying }: StepProps): ReactNode {
       footer={
         <>
           <CommandButton
-            command={paying}
+            command={payment.command}
             label={t('onboarding.deposit.pay')}
             icon={CreditCard}
-            onPress={pay}
+            onPress={payment.submit}
           />
           <CommandButton
             command={submitting}
@@ -64,7 +64,7 @@ export function DepositStep({ applying }: StepProps): ReactNode {
       }
     >
       <AmountField
-        control={form.control}
+        control={payment.form.control}
         name="amount"
         label={t('onboarding.deposit.amount')}
         hint={t('onboarding.deposit.range', {

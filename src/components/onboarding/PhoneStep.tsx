@@ -8,7 +8,7 @@ import { StepScreen, type StepProps } from './StepScreen';
 
 export function PhoneStep({ applying }: StepProps): ReactNode {
   const { t } = useTranslation();
-  const { form, proof, resending, submit, resend } = usePhoneStep(applying);
+  const { form, command, resending, submit, resend } = usePhoneStep(applying);
   return (
     <StepScreen
       applying={applying}
@@ -19,7 +19,7 @@ export function PhoneStep({ applying }: StepProps): ReactNode {
       })}
       footer={
         <CommandButton
-          command={proof}
+          command={command}
           label={t('common.continue')}
           onPress={submit}
         />

@@ -1,7 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Applying } from '../../hooks/onboarding/useApplication';
-import { announce } from '../../utils/toast';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { ProgressBar } from '../common/ProgressBar';
 import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
@@ -41,7 +41,7 @@ export function StepScreen({
     number: NUMBERS[step],
     total: TOTAL,
   });
-  useEffect(() => announce(`${progress}. ${title}`), [progress, title]);
+  useAnnouncement(`${progress}. ${title}`);
 
   return (
     <Screen

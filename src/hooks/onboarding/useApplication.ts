@@ -4,7 +4,6 @@ import type { Application, SignedIn } from '@galet/contract/api';
 import { isRefusedWith } from '../../api/ApiClient';
 import { getApplication } from '../../services/application';
 import { toast } from '../../utils/toast';
-import type { Outcome } from '../useCommand';
 import { useLiveUpdates } from '../useLiveUpdates';
 import { useRemote, type Remote } from '../useRemote';
 import { useAppDispatch } from '../useStore';
@@ -28,8 +27,8 @@ export interface Applying {
   /** The session that came with the passkey. It becomes a customer's on approval. */
   firstSession: (SignedIn & { at: number }) | undefined;
   stepBack: (() => void) | undefined;
-  /** Goes on to what is still needed, if the step's command was done. */
-  advance(outcome: Outcome<Application>): void;
+  /** Goes on to what is still needed. */
+  advance(application: Application): void;
   /** The same, after a step whose answer is not the application. */
   reload(): Promise<void>;
   keepSession(signedIn: SignedIn): void;
@@ -60,11 +59,9 @@ export function useApplication(): Applying {
     step,
     firstSession,
     stepBack: previous ? () => setRevisited(previous) : undefined,
-    advance(outcome) {
-      if (outcome.status === 'done') {
-        dispatch(getApplication.replace({}, outcome.data));
-        setRevisited(undefined);
-      }
+    advance(application) {
+      dispatch(getApplication.replace({}, application));
+      setRevisited(undefined);
     },
     async reload() {
       await remote.refresh();

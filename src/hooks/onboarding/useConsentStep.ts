@@ -18,8 +18,9 @@ export function useConsentStep(applying: Applying): ConsentStep {
     command,
     async agree(version) {
       const outcome = await command.run({ body: { version } });
-      applying.advance(outcome);
-      if (outcome.status === 'refused') {
+      if (outcome.status === 'done') {
+        applying.advance(outcome.data);
+      } else if (outcome.status === 'refused') {
         // The text may have changed since it was shown.
         await consent.refresh();
       }

@@ -5,10 +5,11 @@ import { TERMS } from '@galet/contract/terms';
 import { startDeposit, submitApplication } from '../../services/application';
 import { toast } from '../../utils/toast';
 import { centsOf, typedAmount } from '../../utils/validation';
-import { useAppForm, type AppForm } from '../useAppForm';
-import { useCommand, type CommandState } from '../useCommand';
+import { useAppForm } from '../useAppForm';
+import { useCommand, whenDone, type CommandState } from '../useCommand';
 import { useDevice } from '../useDevice';
 import { useFormat } from '../useFormat';
+import { useSubmission, type Submission } from '../useSubmission';
 import type { Applying } from './useApplication';
 
 const schema = object({
@@ -19,10 +20,8 @@ const schema = object({
 });
 
 interface DepositStep {
-  form: AppForm<{ amount: string }>;
-  paying: CommandState;
+  payment: Submission<{ amount: string }>;
   submitting: CommandState;
-  pay(): Promise<void>;
   submit(): Promise<void>;
 }
 
@@ -36,29 +35,26 @@ export function useDepositStep(applying: Applying): DepositStep {
     defaultValues: { amount: earlier ? format.typed(earlier.amountCents) : '' },
     serverFields: { amountCents: 'amount' },
   });
-  const paying = useCommand(startDeposit, { onRefusal: form.showRefusal });
   const submitting = useCommand(submitApplication);
 
   const onLinkBack = useEffectEvent(applying.reload);
   useEffect(() => pages.onLinkBack(() => onLinkBack()), [pages]);
 
-  const pay = form.handleSubmit(async ({ amount }) => {
-    const outcome = await paying.run({
-      body: { amountCents: centsOf(amount) },
-    });
-    applying.advance(outcome);
-    if (outcome.status === 'done' && outcome.data.deposit) {
-      await pages
-        .open(outcome.data.deposit.url)
-        .catch(() => toast.error(t('onboarding.deposit.noPage')));
-    }
+  const payment = useSubmission(form, startDeposit, {
+    request: ({ amount }) => ({ body: { amountCents: centsOf(amount) } }),
+    async onDone(application) {
+      applying.advance(application);
+      if (application.deposit) {
+        await pages
+          .open(application.deposit.url)
+          .catch(() => toast.error(t('onboarding.deposit.noPage')));
+      }
+    },
   });
 
   return {
-    form,
-    paying,
+    payment,
     submitting,
-    pay,
-    submit: async () => applying.advance(await submitting.run({})),
+    submit: () => submitting.run({}).then(whenDone(applying.advance)),
   };
 }

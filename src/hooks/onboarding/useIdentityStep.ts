@@ -7,9 +7,9 @@ import {
   RESIDENCE_RULES,
   typedDay,
 } from '../../utils/validation';
-import { useAppForm, type AppForm } from '../useAppForm';
-import { useCommand, type CommandState } from '../useCommand';
+import { useAppForm } from '../useAppForm';
 import { useFormat } from '../useFormat';
+import { useSubmission, type Submission } from '../useSubmission';
 import type { Applying } from './useApplication';
 
 const schema = object({
@@ -34,13 +34,7 @@ const BLANK: Values = {
   phone: '',
 };
 
-interface IdentityStep {
-  form: AppForm<Values>;
-  command: CommandState;
-  submit(): Promise<void>;
-}
-
-export function useIdentityStep(applying: Applying): IdentityStep {
+export function useIdentityStep(applying: Applying): Submission<Values> {
   const format = useFormat();
   const saved = applying.remote.data?.identity;
   const form = useAppForm<Values>({
@@ -60,21 +54,15 @@ export function useIdentityStep(applying: Applying): IdentityStep {
       'residence.country': 'country',
     },
   });
-  const command = useCommand(saveIdentity, { onRefusal: form.showRefusal });
 
-  const submit = form.handleSubmit(async values => {
-    const { street, postalCode, city, country, ...person } = values;
-    const outcome = await command.run({
+  return useSubmission(form, saveIdentity, {
+    request: ({ street, postalCode, city, country, ...person }) => ({
       body: {
         ...person,
         birthDate: parseDay(person.birthDate) ?? '',
         residence: { street, postalCode, city, country },
       },
-    });
-    if (outcome.status === 'done') {
-      form.discardDraft();
-    }
-    applying.advance(outcome);
+    }),
+    onDone: applying.advance,
   });
-  return { form, command, submit };
 }

@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { provePhone, resendPhoneCode } from '../../services/application';
 import { digits } from '../../utils/validation';
-import { useAppForm, type AppForm } from '../useAppForm';
-import { useCommand, type CommandState } from '../useCommand';
+import { useAppForm } from '../useAppForm';
+import { useCommand, whenDone, type CommandState } from '../useCommand';
+import { useSubmission, type Submission } from '../useSubmission';
 import type { Applying } from './useApplication';
 
 const schema = object({ code: digits() });
 
-interface PhoneStep {
-  form: AppForm<{ code: string }>;
+interface PhoneStep extends Submission<{ code: string }> { resending: CommandState; resend(): Promise<void>; }>;
   proof: CommandState;
   resending: CommandState;
   submit(): Promise<void>;
@@ -19,24 +19,12 @@ interface PhoneStep {
 export function usePhoneStep(applying: Applying): PhoneStep {
   const { t } = useTranslation();
   const form = useAppForm({ schema, defaultValues: { code: '' } });
-  const proof = useCommand(provePhone, {
+  const proof = useSubmission(form, provePhone, { request: body => ({ body }), onDone: applying.advance,
     onRefusal: refusal => form.showRefusal({ ...refusal, field: 'code' }),
   });
   const resending = useCommand(resendPhoneCode, {
     success: t('onboarding.phone.resent'),
   });
 
-  return {
-    form,
-    proof,
-    resending,
-    submit: form.handleSubmit(async body =>
-      applying.advance(await proof.run({ body })),
-    ),
-    async resend() {
-      if ((await resending.run({})).status === 'done') {
-        form.reset();
-      }
-    },
-  };
+  return { ...proof, resending, resend: () => resending.run({}).then(whenDone(() => form.reset())) };
 }

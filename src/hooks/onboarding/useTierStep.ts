@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { PlanCode } from '@galet/contract/plans';
 import { changeTier, startApplication } from '../../services/application';
-import { useCommand, type CommandState } from '../useCommand';
+import { useCommand, whenDone, type CommandState } from '../useCommand';
 import type { Applying } from './useApplication';
 
 interface TierStep {
@@ -17,15 +17,13 @@ export function useTierStep(applying: Applying, wanted?: PlanCode): TierStep {
   const start = useCommand(startApplication);
   const change = useCommand(changeTier);
 
-  async function submit(): Promise<void> {
-    if (application) {
-      applying.advance(await change.run({ body: { plan } }));
-      return;
-    }
-    const outcome = await start.run({ body: { plan } });
-    if (outcome.status === 'done') {
-      await applying.setToken(outcome.data.token);
-    }
+  function submit(): Promise<void> {
+    const body = { plan };
+    return application
+      ? change.run({ body }).then(whenDone(applying.advance))
+      : start
+          .run({ body })
+          .then(whenDone(({ token }) => applying.setToken(token)));
   }
   return { plan, command: application ? change : start, choose, submit };
 }
