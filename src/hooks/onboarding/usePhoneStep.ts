@@ -9,22 +9,26 @@ import type { Applying } from './useApplication';
 
 const schema = object({ code: digits() });
 
-interface PhoneStep extends Submission<{ code: string }> { resending: CommandState; resend(): Promise<void>; }>;
-  proof: CommandState;
+interface PhoneStep extends Submission<{ code: string }> {
   resending: CommandState;
-  submit(): Promise<void>;
   resend(): Promise<void>;
 }
 
 export function usePhoneStep(applying: Applying): PhoneStep {
   const { t } = useTranslation();
   const form = useAppForm({ schema, defaultValues: { code: '' } });
-  const proof = useSubmission(form, provePhone, { request: body => ({ body }), onDone: applying.advance,
+  const proof = useSubmission(form, provePhone, {
+    request: body => ({ body }),
+    onDone: applying.advance,
     onRefusal: refusal => form.showRefusal({ ...refusal, field: 'code' }),
   });
   const resending = useCommand(resendPhoneCode, {
     success: t('onboarding.phone.resent'),
   });
 
-  return { ...proof, resending, resend: () => resending.run({}).then(whenDone(() => form.reset())) };
+  return {
+    ...proof,
+    resending,
+    resend: () => resending.run({}).then(whenDone(() => form.reset())),
+  };
 }
