@@ -1,36 +1,33 @@
-const CANNOT = /\b(?:can'?t|cannot)\b/g;
-const WILL_NOT = /\bwon'?t\b/g;
+import { fold } from '../text/fold';
+
 const CONTRACTED_NOT =
   /\b(do|does|did|is|are|was|were|has|have|had|would|could|should|must|need)n'?t\b/g;
 
-/** Lower case, no accents, one kind of apostrophe and space, and "don't" as "do not". */
-export function fold(typed: string): string {
-  return typed
-    .replace(/[’‘`´]/g, "'")
-    .normalize('NFKD')
-    .replace(/[\p{M}\p{Cf}]/gu, '')
-    .toLowerCase()
-    .replaceAll('œ', 'oe')
-    .replace(/\s+/g, ' ')
-    .replace(CANNOT, 'can not')
-    .replace(WILL_NOT, 'will not')
-    .replace(CONTRACTED_NOT, '$1 not')
-    .trim();
+/** Folded text without emoji, and with "don't" as "do not". */
+export function spelledOut(typed: string): string {
+  return fold(typed.replace(/\p{Extended_Pictographic}/gu, ' '))
+    .replace(/\b(?:can'?t|cannot)\b/g, 'can not')
+    .replace(/\bwon'?t\b/g, 'will not')
+    .replace(CONTRACTED_NOT, '$1 not');
 }
 
 export function wordsOf(typed: string): string[] {
-  return fold(typed).match(/\p{L}+|\d+/gu) ?? [];
+  return spelledOut(typed.replace(/\p{Sc}/gu, ' ')).match(/[a-z]+|\d+/g) ?? [];
 }
 
-/** The words alone, one space apart: what patterns are matched against. */
-export function plain(typed: string): string {
-  return wordsOf(typed).join(' ');
+/** Comma-separated phrases as one group of a pattern. A `*` after a letter ends a stem. */
+export function either(phrases: string): string {
+  const choices = phrases.trim().split(/,\s+/).join('|');
+  return `(?:${choices.replace(/(?<=[a-z])\*/g, '[a-z]{0,20}')})`;
 }
 
-/** A pattern for any of these comma-separated phrases, as whole words. `*` ends a stem. */
-export function anyOf(phrases: string): RegExp {
-  const choices = phrases.trim().split(/\s*,\s*/);
-  return new RegExp(`\\b(?:${choices.join('|').replaceAll('*', '\\w*')})\\b`);
+/** A pattern for any of these comma-separated phrases, as whole words. */
+export function anyOf(phrases: string, flags = ''): RegExp {
+  return new RegExp(`\\b${either(phrases)}\\b`, flags);
+}
+
+export function oneOf(...patterns: RegExp[]): RegExp {
+  return new RegExp(patterns.map(({ source }) => source).join('|'));
 }
 
 /** The keys whose pattern is found in the text. */
@@ -46,4 +43,14 @@ export function keysFound<Key extends string>(
 /** The one item, or nothing when there is none or a choice. */
 export function sole<Item>(items: readonly Item[]): Item | undefined {
   return items.length === 1 ? items[0] : undefined;
+}
+
+/** Stands where words were, once a reader has taken them. */
+export const TAKEN = '_';
+
+export function without(text: string, ...patterns: RegExp[]): string {
+  return patterns.reduce(
+    (rest, pattern) => rest.replace(new RegExp(pattern, 'g'), TAKEN),
+    text,
+  );
 }

@@ -55,3 +55,15 @@ export const TOPICS = [
   'out_of_scope',
 ] as const;
 export type Topic = (typeof TOPICS)[number];
+
+/** A topic that has an answer. */
+export type Subject = Exclude<Topic, 'out_of_scope'>;
+
+/** Where only a person can finish the job, so that the answer offers Support. */
+export const NEEDS_A_PERSON: readonly Subject[] = [
+  'card_pin',
+  'atm_problem',
+  'app_problem',
+  'support',
+  'not_offered',
+];

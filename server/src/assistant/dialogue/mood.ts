@@ -1,0 +1,92 @@
+import { NO_LONGER_WANTED } from '../errands/services';
+import { anyOf, either, TAKEN, without } from '../text';
+
+/** How a message stands toward the action that it names. Only a request may give a card. */
+export type Mood =
+  'request' | 'prohibition' | 'negation' | 'question' | 'supposition';
+
+const POLITE =
+  anyOf(`(?:can|could|would|will|cud) (?:you|u|ya)(?! (?:tell|explain|say|know|recommend|advise|charge|ever|automatically)),
+  wonder(?:ing)? if you (?:can|could|would), (?:do you )?think you (?:can|could),
+  if (?:you (?:can|could|would|please|do not mind)|possible), when you can, (?:can|could) i (?:get|ask) you,
+  any chance you (?:can|could),
+  (?:est ce que )?(?:tu (?:peux|pourrais|veux bien)|vous (?:pouvez|pourriez)),
+  (?:peux|peut|pourrais|veux) tu, (?:pouvez|pourriez|voulez) vous,
+  si (?:possible|(?:te|vous) plait|tu peux|vous pouvez)`);
+
+/** Negations that give the reason for a request, and do not take it back. */
+const REASON = anyOf(`not (?:find|see|locate|recogni[sz]e|trust|forget|have it),
+  did not (?:make|buy|authori[sz]e), n ai (?:plus (?:ma|la) carte|pas (?:fait|effectue) ce[st]?), ${NO_LONGER_WANTED},
+  (?:not (?:know|remember|sure)|no idea) where, (?:was|is|s|are) not (?:me|mine|lost|stolen|enough),
+  (?:ne |n )?(?:la )?(?:(?:re)?trouve|reconnais|oubliez?) (?:pas|plus),
+  (?:ne )?sais (?:pas|plus) ou, (?:n )?(?:est|etait) pas (?:moi|perdue|assez)`);
+
+const NEGATION =
+  anyOf(`not, never, neither, nor, nothing, no (?:need|longer|way|more|transfer|money),
+  without, avoid, refrain, refuse to, hold off, forget (?:about|it|that), scratch that, nevermind,
+  (?:just )?kidding, ne, n(?! \\d), pas, jamais, rien, aucune?, sans(?! contact| attendre| frais), inutile,
+  evite[rz]?, hors de question, refuse d[e]?, interdi*, (?:veux|envoie|bloque) plus, laisse tomber`);
+
+/** "Don't block it" forbids, where "I can't block it" tells of a problem. */
+const PROHIBITION =
+  anyOf(`(?<!i |they |we )do not, not want, ^never, no need, ^(?:ne|n),
+  surtout pas, veux pas, pas (?:besoin|la peine), inutile, ne pas, ^[a-z]+ pas`);
+
+const SUPPOSITION = anyOf(`if, unless, whether, suppos*, imagine, hypothetical*,
+  maybe, perhaps, might, i may, thinking (?:of|about), consider*, wonder*, whenever,
+  once (?:i|my|the), as soon as, some ?day, one day, eventually, usually,
+  always, used to, i (?:ll|will|would(?! like| love| want| prefer| rather)), myself,
+  says?(?! \\d), si, peut etre, hesite, envisage*, songe, pense a, me demande,
+  au cas ou, des que, lorsqu*, un jour, eventuellement, d habitude, moi meme, admettons,
+  (?!aimerai|souhaiterai|voudrai|pourrai|aurai|desirerai|prefererai)[a-z]{3,}[er]rais?`);
+
+const QUESTION = anyOf(`how, what, whats, why, when, where, which, who, explain,
+  tell me, to know, possible, (?:can|could|may|should|shall|must|do|did|will|would|am|have) (?:i|we),
+  (?:is|was|does|did|has|will|would|can) (?:it|there|that|this|my|the|someone|anyone|galet),
+  (?:do|did|have|are) (?:you|u), ^(?:is|are|was|were|does|did|has|should),
+  comment, pourquoi, pk, combien, quand, quel(?:le)?s?, quoi, est ce, savoir,
+  explique*, me dire, di(?:s|tes) moi, (?:puis|dois|devrais|pourrais|ai|vais) je,
+  (?:je|on) (?:peux|peut|pourrais|devrais), (?:peut|doit) on, (?:faut|est|t) (?:il|elle),
+  (?:as|avez) (?:tu|vous), ^(?:ou|que|qui)`);
+
+const AUXILIARY = either(
+  'ai, as, a, avons, avez, ont, avais, avait, est, etait, ete, suis, sont',
+);
+const PAST =
+  anyOf(`(?:tried|trying|attempted|forgot|failed|(?:was|were) (?:going|about|supposed)) to [a-z]+(?: a [a-z]+)?,
+  (?:made|did|got|received|scheduled|placed) (?:an?|the) (?:[\\d.,]+ |eur )*(?:transfer|order|payment|standing order),
+  sent, paid, transferred, wired, gave, moved, saved, took, withdrew, (?:i|we) (?:just |already |ve |have )?(?:put|set),
+  ${AUXILIARY} (?:deja |bien |toujours )?(?:envoye|vire|transfere|paye|verse|regle|rembourse|donne|programme|(?:de)?bloque|(?:de)?gele|commande|(?:des|re)?active|augmente|baisse|change|retire|epargne|place|passe|mis|pris),
+  ${AUXILIARY} (?:deja |bien )?(?:fait|recu|effectue) (?:un|le) virement,
+  (?:viens|vient|essaye|tente) d[e]? [a-z]+(?: un virement)?, ai (?:voulu|oublie d[e]?) [a-z]+`);
+
+export function moodOf(phrase: string, typed = phrase): Mood {
+  const text = without(phrase, POLITE, REASON);
+  if (QUESTION.test(text) || (typed.includes('?') && !POLITE.test(phrase))) {
+    return 'question';
+  }
+  if (NEGATION.test(text)) {
+    return PROHIBITION.test(text) ? 'prohibition' : 'negation';
+  }
+  return SUPPOSITION.test(text) ? 'supposition' : 'request';
+}
+
+const GOVERNED =
+  /(?:\b(?:to|de|d|pour|will|se|qui|he|she|they|va|keeps?)|^[ml]a carte) $/;
+const WISHED = new RegExp(
+  `\\b${either(`${TAKEN}, want, like, love, wish, need, have, got, you, time, ready,
+    decided, prefer, able, merci, besoin, envie, prie, vous demande, decide`)} (?:to|de|d) $`,
+);
+
+/** Whether one of the verbs is an order or a wish: not so in "steps to block" or "Marie will send". */
+export function isCalledFor(verbs: RegExp, phrase: string): boolean {
+  return [...phrase.matchAll(new RegExp(verbs, 'g'))].some(({ index }) => {
+    const before = phrase.slice(Math.max(0, index - 24), index);
+    return !GOVERNED.test(before) || WISHED.test(before);
+  });
+}
+
+/** Blots out what is told as already done, so that its verbs ask for nothing. */
+export function withoutPast(phrase: string): string {
+  return phrase.replace(new RegExp(PAST, 'g'), 'earlier');
+}

@@ -1,0 +1,78 @@
+import type { Language } from '@galet/contract/language';
+import { MONTH } from '../slots/calendar';
+import { inFigures } from '../slots/numberWords';
+import { isOneEditAway } from '../slots/payees';
+import { anyOf, sole, spelledOut } from '../text';
+
+/** The words that decide an action, and are long enough to be told from their neighbours. */
+const KEYWORDS =
+  `send transfer block unblock unlock freeze unfreeze card virtual
+  physical order limit payment withdrawal withdraw increase decrease savings
+  insurance assistance activate deactivate enable disable upgrade downgrade
+  middle basic tomorrow monthly weekly every month monday tuesday wednesday
+  thursday friday saturday sunday january february twenty thirty forty fifty
+  hundred thousand euros please envoie virement bloque debloque carte virtuelle
+  physique commande plafond paiement retrait augmente baisse epargne livret
+  assurance arrondi active desactive formule demain semaine prochain mercredi
+  vendredi samedi dimanche janvier fevrier vingt quarante cinquante
+  soixante`.split(/\s+/);
+/** Real words that are one letter from a keyword. */
+const NOT_TYPOS =
+  anyOf(`sent, spend, s[ae][ne]d, withdrew, older, basis, ever, black,
+  car[else], car[nr]e, fifth, fort[eh]?, thirsty, mouth, mont[ey]?, envoye, livre[rsz]?,
+  activite, saving`);
+
+const TOKEN = /[a-z]+|(?:(?<=^| )-|(?<=^| )[.,])?\d+(?:[.,/-]\d+)*/g;
+const SPACED_THOUSANDS = /(?<![\d.,/-])\d{1,3}(?:[ ']\d{3})+(?!\d)/g;
+const BEFORE_A_DAY = new RegExp(`\\b(?:le|the|du|${MONTH}) $`);
+
+function respelled(word: string): string {
+  if (
+    word.length < 4 ||
+    NOT_TYPOS.test(word) ||
+    KEYWORDS.some(keyword => word.startsWith(keyword))
+  ) {
+    return word;
+  }
+  return (
+    sole(
+      KEYWORDS.filter(
+        keyword => keyword[0] === word[0] && isOneEditAway(word, keyword),
+      ),
+    ) ?? word
+  );
+}
+
+/** "1 500" is one figure. "Le 5 200" may be a day and a sum, so it is made unreadable. */
+function joinThousands(text: string): string {
+  return text.replace(SPACED_THOUSANDS, (figure, at: number) =>
+    figure.replace(/\D/g, BEFORE_A_DAY.test(text.slice(0, at)) ? '/' : ''),
+  );
+}
+
+/**
+ * A message as the slot readers take it: folded words and figures one space apart, typos in
+ * keywords mended, numbers in figures, and each way of writing euros as `eur`.
+ */
+export function phraseOf(
+  typed: string,
+  language: Language,
+  names: ReadonlySet<string> = new Set(),
+): string {
+  const text = spelledOut(
+    typed
+      .replaceAll('€', ' eur ')
+      .replaceAll('%', ' percent ')
+      .replace(/\p{Sc}/gu, ' currency ')
+      .replace(/\p{No}|(?<=\d ?)[*×+]/gu, ' times ')
+      .replace(/\/ ?(?=mois|semaine)/gi, ' par ')
+      .replace(/\/ ?(?=month|week)/gi, ' per '),
+  );
+  const words = (joinThousands(text).match(TOKEN) ?? [])
+    .map(word => (names.has(word) ? word : respelled(word)))
+    .join(' ')
+    .replace(/\b(?:euros?|balles?)\b|(?<=\d )e\b/g, 'eur')
+    .replace(/\bcts?\b/g, 'centimes')
+    .replace(/\b(?:as soon as|des que|le plus vite) possible\b/g, 'asap');
+  return inFigures(words, language);
+}

@@ -1,0 +1,99 @@
+import type { ProposedAction } from '@galet/contract/api';
+import { blockCard, orderCard, unblockCard } from '../errands/cards';
+import type { Errand, Situation, Slots } from '../errands/errand';
+import { setLimit } from '../errands/limit';
+import { moveSavings } from '../errands/savings';
+import { changePlan, setOption } from '../errands/services';
+import { transfer } from '../errands/transfer';
+import { WEEKDAY } from '../slots/calendar';
+import { onlyFillers } from '../slots/fillers';
+import { isForLater, NOW } from '../slots/schedule';
+import { anyOf, without } from '../text';
+import type { Subject } from '../topics';
+import { isCalledFor, withoutPast } from './mood';
+
+type ActionType = ProposedAction['type'];
+
+export const ERRANDS: Record<ActionType, Errand> = {
+  block_card: blockCard,
+  unblock_card: unblockCard,
+  order_card: orderCard,
+  set_limit: setLimit,
+  transfer,
+  move_savings: moveSavings,
+  set_option: setOption,
+  change_plan: changePlan,
+};
+
+/** An action that is being put together. */
+export interface Draft {
+  type: ActionType;
+  slots: Slots;
+}
+
+/** "For a few days", "until I find it", "I travel tomorrow": a time that does not put the action off. */
+const TIME_AS_CONTEXT = anyOf(
+  `(?:for|until|till|before|because|as|since|i m|i am|pour|pendant|quelques|avant|car|parce|je pars|jusqu (?!a \\d)) ?\\b.*,
+  (?:stolen|lost|volee?|perdue?)(?: [a-z]+){0,3} ${WEEKDAY}`,
+);
+
+/** Adds what a phrase says to a draft. `whole` tells that none of its words is left unexplained. */
+export function amend(
+  { type, slots }: Draft,
+  phrase: string,
+  situation: Situation,
+): { draft: Draft; adds: boolean; whole: boolean } {
+  const errand = ERRANDS[type];
+  const text = type === 'transfer' ? phrase : without(phrase, NOW);
+  const { rest, ...read } = errand.read(text, situation, slots);
+  const said = Object.entries(read).filter(([, value]) => value !== undefined);
+  return {
+    draft: { type, slots: { ...slots, ...Object.fromEntries(said) } },
+    adds: said.length > 0,
+    whole: onlyFillers(without(rest, errand.verbs)),
+  };
+}
+
+/** Only a transfer can wait for a date. */
+export function isPutOff(
+  { type }: Draft,
+  phrase: string,
+  today: string,
+): boolean {
+  const { timeless = TIME_AS_CONTEXT } = ERRANDS[type];
+  return (
+    type !== 'transfer' &&
+    isForLater(without(phrase, timeless, TIME_AS_CONTEXT), today)
+  );
+}
+
+/** The actions that a phrase names, whatever its mood: those it names plainly, else its topic's. */
+export function draftsIn(
+  phrase: string,
+  topic: Subject | undefined,
+  situation: Situation,
+): { drafts: Draft[]; plain: boolean } {
+  const text = withoutPast(phrase);
+  const named = (Object.keys(ERRANDS) as ActionType[]).flatMap(type => {
+    const errand = ERRANDS[type];
+    if (errand.unless?.test(text)) {
+      return [];
+    }
+    const { draft, whole } = amend({ type, slots: {} }, text, situation);
+    const asked = isCalledFor(errand.verbs, text);
+    const plain =
+      (asked || whole) &&
+      errand.isPlain(text, draft.slots) &&
+      (asked || draft.slots.amount !== undefined);
+    return plain || (asked && topic && errand.topics.includes(topic))
+      ? [{ draft, plain }]
+      : [];
+  });
+  const plain = named.some(found => found.plain);
+  return {
+    drafts: named
+      .filter(found => found.plain === plain)
+      .map(({ draft }) => draft),
+    plain,
+  };
+}

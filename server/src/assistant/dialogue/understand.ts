@@ -1,0 +1,202 @@
+import type { Classifier, Guess } from '../classifier/classifier';
+import type { Situation, Step } from '../errands/errand';
+import { readFocus, type Focus } from '../slots/focus';
+import { nameWords } from '../slots/payees';
+import { NEEDS_A_PERSON, type Subject, type Topic } from '../topics';
+import {
+  callsOff,
+  continued,
+  corrects,
+  refocused,
+  type Pending,
+} from './followUp';
+import { moodOf } from './mood';
+import { phraseOf } from './phrase';
+import { draftsIn, ERRANDS, isPutOff, type Draft } from './requests';
+
+/** Classifier scores. Between the first two the answer comes with other guesses and Support. */
+const SURE_FROM = -0.3;
+const ANSWERS_FROM = -0.65;
+const GUESSES_FROM = -0.85;
+const MOST_GUESSES = 3;
+const SHORT_ANSWER_WORDS = 3;
+
+/** What one reply leaves for the next message to build on. */
+export type Memory =
+  Pending | { topic: 'spending' | 'transactions'; focus: Focus };
+
+export type Move =
+  | {
+      kind: 'answer';
+      topic: Subject;
+      phrase: string;
+      focus: Focus;
+      guesses: Subject[] | null;
+    }
+  | { kind: 'step'; topic: Topic; step: Step; repeated?: true }
+  | { kind: 'called_off' | 'put_off' | 'one_at_a_time'; topic: Topic }
+  | { kind: 'unsure'; topic: null; guesses: Subject[] }
+  | { kind: 'lost'; topic: null };
+
+export interface Turn {
+  move: Move;
+  memory?: Memory;
+  /** The last card, if it is still open, no longer stands. */
+  withdraws?: boolean;
+}
+
+export function offersSupport(move: Move): boolean {
+  switch (move.kind) {
+    case 'answer':
+      return move.guesses !== null || NEEDS_A_PERSON.includes(move.topic);
+    case 'step':
+      return move.repeated === true;
+    default:
+      return move.topic === null;
+  }
+}
+
+function advance(
+  draft: Draft,
+  situation: Situation,
+  about?: Topic,
+): Turn & { move: { kind: 'step' } } {
+  const errand = ERRANDS[draft.type];
+  const step = errand.next(draft.slots, situation);
+  return {
+    move: { kind: 'step', topic: topicOf(draft, about), step },
+    memory:
+      'moot' in step
+        ? undefined
+        : { draft, choices: 'ask' in step ? step.choices : null },
+  };
+}
+
+function topicOf({ type }: Draft, about?: Topic): Subject {
+  const { topics } = ERRANDS[type];
+  return topics.find(topic => topic === about) ?? topics[0];
+}
+
+function answer(
+  topic: Subject,
+  phrase: string,
+  focus: Focus,
+  guesses: Subject[] | null = null,
+): Turn {
+  return {
+    move: { kind: 'answer', topic, phrase, focus, guesses },
+    memory:
+      topic === 'spending' || topic === 'transactions'
+        ? { topic, focus }
+        : undefined,
+  };
+}
+
+function likelyTopic([best]: Guess[], from: number): Subject | undefined {
+  return best && best.score >= from && best.topic !== 'out_of_scope'
+    ? best.topic
+    : undefined;
+}
+
+function answerOrGuess(ranking: Guess[], phrase: string, today: string): Turn {
+  const topic = likelyTopic(ranking, ANSWERS_FROM);
+  const guesses = ranking
+    .slice(0, MOST_GUESSES)
+    .flatMap(guess => likelyTopic([guess], GUESSES_FROM) ?? []);
+  if (topic) {
+    const others = likelyTopic(ranking, SURE_FROM) ? null : guesses.slice(1);
+    return answer(topic, phrase, readFocus(phrase, today).focus, others);
+  }
+  return likelyTopic(ranking, GUESSES_FROM)
+    ? { move: { kind: 'unsure', topic: null, guesses } }
+    : { move: { kind: 'lost', topic: null } };
+}
+
+interface Heard {
+  typed: string;
+  phrase: string;
+  ranking: Guess[];
+  drafts: Draft[];
+  plain: boolean;
+}
+
+function open(
+  { typed, phrase, ranking, drafts, plain }: Heard,
+  situation: Situation,
+): Turn {
+  const [draft, another] = drafts;
+  const mood = moodOf(phrase, typed);
+  if (draft && mood === 'request') {
+    const topic = topicOf(draft, ranking[0]?.topic);
+    if (another) {
+      return { move: { kind: 'one_at_a_time', topic } };
+    }
+    return isPutOff(draft, phrase, situation.today)
+      ? { move: { kind: 'put_off', topic } }
+      : advance(draft, situation, topic);
+  }
+  if (draft && mood === 'prohibition') {
+    return { move: { kind: 'called_off', topic: topicOf(draft) } };
+  }
+  return draft && plain && !likelyTopic(ranking, SURE_FROM)
+    ? answer(topicOf(draft), phrase, {})
+    : answerOrGuess(ranking, phrase, situation.today);
+}
+
+function resume(pending: Pending, heard: Heard, situation: Situation): Turn {
+  const { typed, phrase, plain, drafts } = heard;
+  if (callsOff(phrase)) {
+    return {
+      move: { kind: 'called_off', topic: topicOf(pending.draft) },
+      withdraws: true,
+    };
+  }
+  const startsAfresh =
+    (pending.choices ? plain : drafts.length > 0) && !corrects(phrase);
+  const draft = startsAfresh
+    ? undefined
+    : continued(pending, typed, phrase, situation);
+  if (draft) {
+    return { ...advance(draft, situation), withdraws: true };
+  }
+  const turn = open(heard, situation);
+  if (
+    pending.choices &&
+    turn.move.topic === null &&
+    phrase.split(' ').length <= SHORT_ANSWER_WORDS
+  ) {
+    const again = advance(pending.draft, situation);
+    return { ...again, move: { ...again.move, repeated: true } };
+  }
+  const forbids =
+    moodOf(phrase, typed) === 'prohibition' &&
+    drafts.every(({ type }) => type === pending.draft.type);
+  return { ...turn, withdraws: corrects(phrase) || forbids };
+}
+
+/** Decides what to do with a message. It reads nothing and changes nothing. */
+export function understand(
+  classifier: Classifier,
+  typed: string,
+  situation: Situation,
+  memory?: Memory,
+): Turn {
+  const names = new Set(situation.payees.flatMap(nameWords).flat());
+  const phrase = phraseOf(typed, situation.language, names);
+  if (memory && 'focus' in memory) {
+    const focus = refocused(memory.focus, phrase, situation.today);
+    if (focus) {
+      return answer(memory.topic, phrase, focus);
+    }
+  }
+  const ranking = classifier.rank(typed);
+  const heard = {
+    typed,
+    phrase,
+    ranking,
+    ...draftsIn(phrase, likelyTopic(ranking, ANSWERS_FROM), situation),
+  };
+  return memory && 'draft' in memory
+    ? resume(memory, heard, situation)
+    : open(heard, situation);
+}

@@ -1,0 +1,27 @@
+import { anyOf, TAKEN } from '../text';
+
+/** Words that carry nothing that an action needs. */
+const FILLER = anyOf(`${TAKEN}, i, m, d, ll, s, you, u, me, my, it, its, that,
+  this, the, a, an, one, to, too, for, of, on, in, into, onto, at, by, from,
+  out, over, back, up, with, is, be, do, make, made, go, ahead, let, lets, can,
+  could, would, will, should, want, wanna, need, like, please, pls, plz, thanks,
+  thank, thx, hi, hey, hello, ok, okay, yes, yeah, no, nope, nah, sorry, oops,
+  wait, actually, rather, instead, just, only, then, so, and, well, um, uh, mean,
+  meant, said, say, change, set, put, some, money, amount, account, her, him,
+  them, quick, quickly, real, cheers, lol, kindly, because, cos, as, since, sum,
+   aside, away, bank, payment, new, sepa, via, eur, je, j, tu, vous,
+  moi, mon, ma, mes, le, la, les, l, un, une, de, du, des, au, aux, pour, vers,
+  sur, dans, depuis, en, par, c, ce, ca, est, cela, celle, celui, que, qu, il,
+  te, plait, stp, svp, merci, bonjour, salut, oui, ouais, non, nan, pardon,
+  plutot, finalement, fait, fais, faites, faire, mets, met, mettez, mettre,
+  veux, voudrais, voulais, aimerais, souhaite, peux, pouvez, dire, dit, attends,
+  alors, donc, et, euh, bon, ben, juste, seulement, place, argent, sous, somme,
+  montant, compte, lui, vite, disons, bancaire, paiement, car, parce, comme, veuillez, rapidement`);
+
+export function isFiller(word: string): boolean {
+  return FILLER.test(word);
+}
+
+export function onlyFillers(text: string): boolean {
+  return text.split(' ').every(word => word === '' || isFiller(word));
+}
