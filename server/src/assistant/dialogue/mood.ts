@@ -16,7 +16,7 @@ const POLITE =
 
 /** Negations that give the reason for a request, and do not take it back. */
 const REASON = anyOf(`not (?:find|see|locate|recogni[sz]e|trust|forget|have it),
-  did not (?:make|buy|authori[sz]e), n ai (?:plus (?:ma|la) carte|pas (?:fait|effectue) ce[st]?), ${NO_LONGER_WANTED},
+  not want (?:it|any ?(?:one|body)|them) (?:misused|used|using|to use), did not (?:make|buy|authori[sz]e), n ai (?:plus (?:ma|la) carte|pas (?:fait|effectue) ce[st]?), ${NO_LONGER_WANTED},
   (?:not (?:know|remember|sure)|no idea) where, (?:was|is|s|are) not (?:me|mine|lost|stolen|enough),
   (?:ne |n )?(?:la )?(?:(?:re)?trouve|reconnais|oubliez?) (?:pas|plus),
   (?:ne )?sais (?:pas|plus) ou, (?:n )?(?:est|etait) pas (?:moi|perdue|assez)`);
@@ -75,7 +75,7 @@ const GOVERNED =
   /(?:\b(?:to|de|d|pour|will|se|qui|he|she|they|va|keeps?)|^[ml]a carte) $/;
 const WISHED = new RegExp(
   `\\b${either(`${TAKEN}, want, like, love, wish, need, have, got, you, time, ready,
-    decided, prefer, able, merci, besoin, envie, prie, vous demande, decide`)} (?:to|de|d) $`,
+    decided, forget, prefer, able, merci, besoin, envie, prie, vous demande, decide`)} (?:to|de|d) $`,
 );
 
 /** Whether one of the verbs is an order or a wish: not so in "steps to block" or "Marie will send". */

@@ -37,6 +37,8 @@ const TIME_AS_CONTEXT = anyOf(
   (?:stolen|lost|volee?|perdue?)(?: [a-z]+){0,3} ${WEEKDAY}`,
 );
 
+const STATING = anyOf('is, est, said, dit');
+
 /** Adds what a phrase says to a draft. `whole` tells that none of its words is left unexplained. */
 export function amend(
   { type, slots }: Draft,
@@ -81,10 +83,13 @@ export function draftsIn(
     }
     const { draft, whole } = amend({ type, slots: {} }, text, situation);
     const asked = isCalledFor(errand.verbs, text);
-    const plain =
-      (asked || whole) &&
-      errand.isPlain(text, draft.slots) &&
-      (asked || draft.slots.amount !== undefined);
+    // "50 to Marie" needs no verb.
+    const terse =
+      whole &&
+      draft.slots.amount !== undefined &&
+      !errand.verbs.test(text) &&
+      !STATING.test(text);
+    const plain = (asked || terse) && errand.isPlain(text, draft.slots);
     return plain || (asked && topic && errand.topics.includes(topic))
       ? [{ draft, plain }]
       : [];

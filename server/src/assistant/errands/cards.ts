@@ -15,8 +15,9 @@ const SOMETHING_ELSE = `pin, code, contactless, online, abroad, sans contact, en
 
 const BLOCKING =
   either(`block, freeze, lock, suspend, pause, disable, deactivate, kill,
-  mind (?:blocking|freezing|locking), (?:turn|switch|shut) ${FEW_WORDS}(?:off|down),
-  (?:put|place) ${FEW_WORDS}(?:hold|stop), (?:want|need|like|get) (?!to keep)${FEW_WORDS}(?:blocked|frozen|locked)(?! card),
+  mind (?:blocking|freezing|locking), (?:turn|switch|shut) ${FEW_WORDS}off, shut (?:down(?= ${THE_CARD})|${THE_CARD} down),
+  (?:put|place) a (?:hold|stop),
+  (?:put|place) ${FEW_WORDS}hold, (?:want|need|like|get) (?!to keep)${FEW_WORDS}(?:blocked|frozen|locked)(?! card),
   stop(?= my card| all| any), bloque[rsz]?, bloquiez, (?<!le )blocage, gele[rz]?, verrouille[rz]?,
   suspend(?:s|re|ez), desactive[rz]?, coupe[rz]?, fige[rz]?, stoppe[rz]?`);
 const UNBLOCKING =

@@ -99,7 +99,7 @@ export const setLimit: Errand = {
   topics: ['limits'],
   verbs: oneOf(WAYS.up, WAYS.down, SETTING),
   unless: anyOf(
-    'budget, goal, objectif, savings, livret, epargne, top up, transfers?, virements?, direct debits?, prelevements?',
+    'overdraft, decouvert, budget, goal, objectif, savings, livret, epargne, top up, transfers?, virements?, direct debits?, prelevements?',
   ),
   timeless: WINDOW,
   isPlain: (phrase, { amount, limit }) =>
