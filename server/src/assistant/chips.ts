@@ -56,7 +56,7 @@ export const CHIPS: Record<Subject, Words> = {
   lost_phone: chip('Lost or stolen phone', 'Téléphone perdu ou volé'),
   close_account: chip('Close my account', 'Fermer mon compte'),
   app_problem: chip('A problem with the app', 'Un souci avec l’application'),
-  support: chip('Contact Support', 'Contacter le support'),
+  support: chip('Contact Support', 'Contacter le service client'),
   not_offered: chip('Loans and credit', 'Prêts et crédits'),
   greeting: chip('What can I ask here?', 'Que sais-tu faire ?'),
   thanks: chip('Thanks', 'Merci'),

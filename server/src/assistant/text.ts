@@ -1,3 +1,4 @@
+import { TERMS } from '@galet/contract/terms';
 import { fold } from '../text/fold';
 
 const CONTRACTED_NOT =
@@ -6,6 +7,7 @@ const CONTRACTED_NOT =
 /** Folded text without emoji, and with "don't" as "do not". */
 export function spelledOut(typed: string): string {
   return fold(typed.replace(/\p{Extended_Pictographic}/gu, ' '))
+    .slice(0, TERMS.messageMaxLength)
     .replace(/\b(?:can'?t|cannot)\b/g, 'can not')
     .replace(/\bwon'?t\b/g, 'will not')
     .replace(CONTRACTED_NOT, '$1 not');

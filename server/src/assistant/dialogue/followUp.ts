@@ -28,6 +28,9 @@ const TAKEN_BACK = anyOf(
   `(?:not|pas|instead of|au lieu de) (?:to |a |the |la )?(?:eur )?(?:\\d[\\d.,]*(?: eur)?|[a-z]+)`,
 );
 const ASKING_AGAIN = anyOf('(?:what|how) about, same, pareil');
+const GOING_ON = anyOf(
+  '^(?:and|et|what about|how about|same|pareil|on|at|for|chez|en|pour)',
+);
 const POSITIONS = [
   anyOf('1 th, first, premiere?'),
   anyOf('2 th, seconde?, deuxieme'),
@@ -49,34 +52,33 @@ export function corrects(phrase: string): boolean {
   return CORRECTING.test(phrase);
 }
 
-function chosen(
-  choices: Choice[],
+/** The draft with a choice worked in, named by its chip, its rank, or a "yes" to the only one. */
+export function chosen(
+  { draft, choices }: Pending,
   typed: string,
   phrase: string,
-): Choice | undefined {
+): Draft | undefined {
+  if (!choices) {
+    return undefined;
+  }
   const words = wordsOf(typed).join();
-  return (
+  const choice =
     sole(
       choices.filter(({ label }) =>
         Object.values(label).some(text => wordsOf(text).join() === words),
       ),
     ) ??
     choices[POSITIONS.findIndex(position => saysOnly(position, phrase))] ??
-    (saysOnly(AGREEING, phrase) ? sole(choices) : undefined)
-  );
+    (saysOnly(AGREEING, phrase) ? sole(choices) : undefined);
+  return choice && { ...draft, slots: { ...draft.slots, ...choice.slots } };
 }
 
 /** The draft with an answer or a correction worked in; nothing if the message is about something else. */
 export function continued(
-  { draft, choices }: Pending,
-  typed: string,
+  draft: Draft,
   phrase: string,
   situation: Situation,
 ): Draft | undefined {
-  const choice = chosen(choices ?? [], typed, phrase);
-  if (choice) {
-    return { ...draft, slots: { ...draft.slots, ...choice.slots } };
-  }
   if (saysOnly(AGREEING, phrase) && !/\b(?:thanks?|merci)\b/.test(phrase)) {
     return draft;
   }
@@ -93,7 +95,9 @@ export function continued(
       return undefined;
     }
   }
-  return amended.adds && amended.whole ? amended.draft : undefined;
+  return amended.adds && amended.unknown.length === 0
+    ? amended.draft
+    : undefined;
 }
 
 /** "And in April?": the last question again, with one thing changed. */
@@ -104,7 +108,8 @@ export function refocused(
 ): Focus | undefined {
   const { focus, rest } = readFocus(without(phrase, ASKING_AGAIN), today);
   const subject = focus.category || focus.merchant ? focus : earlier;
-  const changes = subject === focus || focus.period !== undefined;
+  const changes =
+    subject === focus ? GOING_ON.test(phrase) : focus.period !== undefined;
   return changes && onlyFillers(rest)
     ? { ...subject, period: focus.period ?? earlier.period }
     : undefined;

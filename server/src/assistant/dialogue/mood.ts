@@ -22,7 +22,7 @@ const REASON = anyOf(`not (?:find|see|locate|recogni[sz]e|trust|forget|have it),
   (?:ne )?sais (?:pas|plus) ou, (?:n )?(?:est|etait) pas (?:moi|perdue|assez)`);
 
 const NEGATION =
-  anyOf(`not, never, neither, nor, nothing, no (?:need|longer|way|more|transfer|money),
+  anyOf(`not, never, neither, nor, nothing, nobody, no one, ^personne, no (?:circumstances|need|longer|way|more|transfer|money),
   without, avoid, refrain, refuse to, hold off, forget (?:about|it|that), scratch that, nevermind,
   (?:just )?kidding, ne, n(?! \\d), pas, jamais, rien, aucune?, sans(?! contact| attendre| frais), inutile,
   evite[rz]?, hors de question, refuse d[e]?, interdi*, (?:veux|envoie|bloque) plus, laisse tomber`);
@@ -32,22 +32,22 @@ const PROHIBITION =
   anyOf(`(?<!i |they |we )do not, not want, ^never, no need, ^(?:ne|n),
   surtout pas, veux pas, pas (?:besoin|la peine), inutile, ne pas, ^[a-z]+ pas`);
 
-const SUPPOSITION = anyOf(`if, unless, whether, suppos*, imagine, hypothetical*,
+const SUPPOSITION = anyOf(`if, unless, whether, suppos*, imagin*, hypothetical*,
   maybe, perhaps, might, i may, thinking (?:of|about), consider*, wonder*, whenever,
   once (?:i|my|the), as soon as, some ?day, one day, eventually, usually,
-  always, used to, i (?:ll|will|would(?! like| love| want| prefer| rather)), myself,
+  always, used to, i (?:(?:ll|will)(?! take| have| go)|would(?! like| love| want| prefer| rather)), myself,
   says?(?! \\d), si, peut etre, hesite, envisage*, songe, pense a, me demande,
   au cas ou, des que, lorsqu*, un jour, eventuellement, d habitude, moi meme, admettons,
   (?!aimerai|souhaiterai|voudrai|pourrai|aurai|desirerai|prefererai)[a-z]{3,}[er]rais?`);
 
 const QUESTION = anyOf(`how, what, whats, why, when, where, which, who, explain,
-  tell me, to know, possible, (?:can|could|may|should|shall|must|do|did|will|would|am|have) (?:i|we),
+  tell me, to know, curious, learn, info*, a question, une question, possible, (?:can|could|may|should|shall|must|do|did|will|would|am|have) (?:i|we),
   (?:is|was|does|did|has|will|would|can) (?:it|there|that|this|my|the|someone|anyone|galet),
   (?:do|did|have|are) (?:you|u), ^(?:is|are|was|were|does|did|has|should),
   comment, pourquoi, pk, combien, quand, quel(?:le)?s?, quoi, est ce, savoir,
   explique*, me dire, di(?:s|tes) moi, (?:puis|dois|devrais|pourrais|ai|vais) je,
   (?:je|on) (?:peux|peut|pourrais|devrais), (?:peut|doit) on, (?:faut|est|t) (?:il|elle),
-  (?:as|avez) (?:tu|vous), ^(?:ou|que|qui)`);
+  (?:as|avez) (?:tu|vous), ^(?:ou|que|qui), (?<!all )right$, n est ce pas, y a moyen, c est (?:trop|normal|gratuit|payant)`);
 
 const AUXILIARY = either(
   'ai, as, a, avons, avez, ont, avais, avait, est, etait, ete, suis, sont',
@@ -55,8 +55,9 @@ const AUXILIARY = either(
 const PAST =
   anyOf(`(?:tried|trying|attempted|forgot|failed|(?:was|were) (?:going|about|supposed)) to [a-z]+(?: a [a-z]+)?,
   (?:made|did|got|received|scheduled|placed) (?:an?|the) (?:[\\d.,]+ |eur )*(?:transfer|order|payment|standing order),
-  sent, paid, transferred, wired, gave, moved, saved, took, withdrew, (?:i|we) (?:just |already |ve |have )?(?:put|set),
+  (?<!(?:like|want|need) (?:eur )?[\\d.,]+ (?:eur )?)(?:sent|paid|transferred|moved), (?:thanks?(?: you)? for the|merci pour le) [a-z]+, wired, gave, saved, took, withdrew, (?:i|we) (?:just |already |ve |have )?(?:put|set|cut),
   ${AUXILIARY} (?:deja |bien |toujours )?(?:envoye|vire|transfere|paye|verse|regle|rembourse|donne|programme|(?:de)?bloque|(?:de)?gele|commande|(?:des|re)?active|augmente|baisse|change|retire|epargne|place|passe|mis|pris),
+  (?:ai|as|avons|avez|ont|avais) (?:deja |bien |enfin )?(?!envie|decide|encore)(?:[a-z]{3,}e|reduit|souscrit|suspendu|sorti|repris|remis|rendu),
   ${AUXILIARY} (?:deja |bien )?(?:fait|recu|effectue) (?:un|le) virement,
   (?:viens|vient|essaye|tente) d[e]? [a-z]+(?: un virement)?, ai (?:voulu|oublie d[e]?) [a-z]+`);
 
@@ -72,7 +73,7 @@ export function moodOf(phrase: string, typed = phrase): Mood {
 }
 
 const GOVERNED =
-  /(?:\b(?:to|de|d|pour|will|se|qui|he|she|they|va|keeps?)|^[ml]a carte) $/;
+  /(?:\b(?:to|the|de|(?<!\bi |\bwe )d|veut|doit|pour|will|se|qui|he|she|they|va|keeps?)|^[ml]a carte) $/;
 const WISHED = new RegExp(
   `\\b${either(`${TAKEN}, want, like, love, wish, need, have, got, you, time, ready,
     decided, forget, prefer, able, merci, besoin, envie, prie, vous demande, decide`)} (?:to|de|d) $`,

@@ -6,9 +6,9 @@ import { moveSavings } from '../errands/savings';
 import { changePlan, setOption } from '../errands/services';
 import { transfer } from '../errands/transfer';
 import { WEEKDAY } from '../slots/calendar';
-import { onlyFillers } from '../slots/fillers';
+import { unexplained } from '../slots/fillers';
 import { isForLater, NOW } from '../slots/schedule';
-import { anyOf, without } from '../text';
+import { anyOf, sole, without } from '../text';
 import type { Subject } from '../topics';
 import { isCalledFor, withoutPast } from './mood';
 
@@ -37,14 +37,16 @@ const TIME_AS_CONTEXT = anyOf(
   (?:stolen|lost|volee?|perdue?)(?: [a-z]+){0,3} ${WEEKDAY}`,
 );
 
-const STATING = anyOf('is, est, said, dit');
+const STATING = anyOf(
+  'is, est, said, dit, earlier, ^[a-z]+(?:ed|ing), ^(?:got|have|owe|recu)',
+);
 
-/** Adds what a phrase says to a draft. `whole` tells that none of its words is left unexplained. */
+/** Adds what a phrase says to a draft. `unknown` holds the words that are left unexplained. */
 export function amend(
   { type, slots }: Draft,
   phrase: string,
   situation: Situation,
-): { draft: Draft; adds: boolean; whole: boolean } {
+): { draft: Draft; adds: boolean; unknown: string[] } {
   const errand = ERRANDS[type];
   const text = type === 'transfer' ? phrase : without(phrase, NOW);
   const { rest, ...read } = errand.read(text, situation, slots);
@@ -52,7 +54,7 @@ export function amend(
   return {
     draft: { type, slots: { ...slots, ...Object.fromEntries(said) } },
     adds: said.length > 0,
-    whole: onlyFillers(without(rest, errand.verbs)),
+    unknown: unexplained(without(rest, errand.verbs)),
   };
 }
 
@@ -81,11 +83,13 @@ export function draftsIn(
     if (errand.unless?.test(text)) {
       return [];
     }
-    const { draft, whole } = amend({ type, slots: {} }, text, situation);
+    const { draft, unknown } = amend({ type, slots: {} }, text, situation);
     const asked = isCalledFor(errand.verbs, text);
-    // "50 to Marie" needs no verb.
+    // "50 to Marie" needs no verb, and on its topic "zap 50 to Marie" may have any.
+    const guessesVerb =
+      topic === errand.topics[0] && text.startsWith(`${sole(unknown)} `);
     const terse =
-      whole &&
+      (unknown.length === 0 || guessesVerb) &&
       draft.slots.amount !== undefined &&
       !errand.verbs.test(text) &&
       !STATING.test(text);

@@ -5,6 +5,7 @@ import { nameWords } from '../slots/payees';
 import { NEEDS_A_PERSON, type Subject, type Topic } from '../topics';
 import {
   callsOff,
+  chosen,
   continued,
   corrects,
   refocused,
@@ -20,6 +21,16 @@ const ANSWERS_FROM = -0.65;
 const GUESSES_FROM = -0.85;
 const MOST_GUESSES = 3;
 const SHORT_ANSWER_WORDS = 3;
+/** In characters. A longer message tells a story: it is answered, but no action is picked out of it. */
+const LONGEST_REQUEST = 500;
+
+const WARM_UP = [
+  'send ten euros to Marie',
+  'no, 5',
+  'block my card',
+  'raise my cash limit by 5',
+  'what did I spend at Zed',
+];
 
 /** What one reply leaves for the next message to build on. */
 export type Memory =
@@ -33,8 +44,8 @@ export type Move =
       focus: Focus;
       guesses: Subject[] | null;
     }
-  | { kind: 'step'; topic: Topic; step: Step; repeated?: true }
-  | { kind: 'called_off' | 'put_off' | 'one_at_a_time'; topic: Topic }
+  | { kind: 'step'; topic: Subject; step: Step; repeated?: true }
+  | { kind: 'called_off' | 'put_off' | 'one_at_a_time'; topic: Subject }
   | { kind: 'unsure'; topic: null; guesses: Subject[] }
   | { kind: 'lost'; topic: null };
 
@@ -153,9 +164,9 @@ function resume(pending: Pending, heard: Heard, situation: Situation): Turn {
   }
   const startsAfresh =
     (pending.choices ? plain : drafts.length > 0) && !corrects(phrase);
-  const draft = startsAfresh
-    ? undefined
-    : continued(pending, typed, phrase, situation);
+  const draft =
+    chosen(pending, typed, phrase) ??
+    (startsAfresh ? undefined : continued(pending.draft, phrase, situation));
   if (draft) {
     return { ...advance(draft, situation), withdraws: true };
   }
@@ -183,13 +194,17 @@ export function understand(
 ): Turn {
   const names = new Set(situation.payees.flatMap(nameWords).flat());
   const phrase = phraseOf(typed, situation.language, names);
+  const ranking = classifier.rank(typed);
+  if (Math.max(typed.length, phrase.length) > LONGEST_REQUEST) {
+    return answerOrGuess(ranking, phrase, situation.today);
+  }
   if (memory && 'focus' in memory) {
     const focus = refocused(memory.focus, phrase, situation.today);
     if (focus) {
       return answer(memory.topic, phrase, focus);
     }
   }
-  const ranking = classifier.rank(typed);
+
   const heard = {
     typed,
     phrase,
@@ -199,4 +214,20 @@ export function understand(
   return memory && 'draft' in memory
     ? resume(memory, heard, situation)
     : open(heard, situation);
+}
+
+/** Patterns compile when first used: this pays for it at start-up, and not during a card payment. */
+export function warmUp(classifier: Classifier): void {
+  const payees = [{ id: '', name: 'Marie', nickname: null, iban: '' }];
+  const situation: Situation = {
+    language: 'en',
+    today: '2000-01-01',
+    plan: 'basic',
+    cards: [],
+    payees,
+  };
+  let memory: Memory | undefined;
+  for (const text of [...WARM_UP, ...WARM_UP]) {
+    memory = understand(classifier, text, situation, memory).memory;
+  }
 }

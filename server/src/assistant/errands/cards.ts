@@ -17,20 +17,20 @@ const BLOCKING =
   either(`block, freeze, lock, suspend, pause, disable, deactivate, kill,
   mind (?:blocking|freezing|locking), (?:turn|switch|shut) ${FEW_WORDS}off, shut (?:down(?= ${THE_CARD})|${THE_CARD} down),
   (?:put|place) a (?:hold|stop),
-  (?:put|place) ${FEW_WORDS}hold, (?:want|need|like|get) (?!to keep)${FEW_WORDS}(?:blocked|frozen|locked)(?! card),
+  (?:put|place) ${FEW_WORDS}hold, (?:want|needs?|like|get|^have|make sure) (?!to keep)${FEW_WORDS}(?:blocked|frozen|locked)(?! card),
   stop(?= my card| all| any), bloque[rsz]?, bloquiez, (?<!le )blocage, gele[rz]?, verrouille[rz]?,
-  suspend(?:s|re|ez), desactive[rz]?, coupe[rz]?, fige[rz]?, stoppe[rz]?`);
+  suspend(?:s|re|ez), desactive[rz]?, coupe[rz]?, fige[rz]?, stoppe[rz]?, arrete[rz]?(?= ma carte)`);
 const UNBLOCKING =
   either(`un ?(?:block|freeze|lock|pause|suspend), re ?activate, re ?enable,
   mind un(?:blocking|freezing|locking), enable, resume, restore, thaw, (?:turn|switch) ${FEW_WORDS}on,
-  (?:lift|remove|undo|cancel|take off) the (?:block|freeze|lock|hold), off hold,
+  (?:lift|remove|undo|cancel|take off) the (?:block|freeze|lock|hold), off hold, take the (?:block|freeze|lock|hold) off,
   (?:want|need|like|get) ${FEW_WORDS}un(?:blocked|frozen|locked), debloque[rsz]?, debloquiez, debloc?k, activate ${FEW_WORDS}again,
-  deblocage, degele[rz]?, deverrouille[rz]?, reactive[rz]?, rallume[rz]?,
+  deblocage, reactivation, degele[rz]?, deverrouille[rz]?, reactive[rz]?, rallume[rz]?,
   remet* ${FEW_WORDS}en (?:marche|service|route),
   (?:enleve|leve|retire|annule|supprime)[rz]? l[ea] (?:blocage|suspension|gel|pause)`);
 const ORDERING =
   either(`(?<!my |card |the )order, request, send, mail, ship, post, get, issue, want, need,
-  like, apply for, (?<!ma |la )commande[rz]?, envoie, envoye[rz], veux, voudrais, aimerais,
+  like, love, apply for, parvenir, expedie[rz]?, (?:lance|passe)[rz]? (?:la |une )?commande de?, place an order for, (?<!ma |la )commande[rz]?, envoie, envoye[rz], veux, voudrais, aimerais,
   souhaite, faut, faudrait, besoin d, recevoir, obtenir, avoir, demande[rz]?`);
 
 function switching(
@@ -81,7 +81,8 @@ export const unblockCard: Errand = {
 };
 
 const ORDERS_A_CARD = anyOf(
-  `${ORDERING} (?:(?:a|an|me|my|the|new|another|une|moi|ma|la|nouvelle|vraie|physical|plastic|real|actual|proper|debit|bank) ){0,4}(?:${CARD}|(?<=physical |plastic )one)`,
+  `${ORDERING} (?:(?:a|an|bien|me|my|the|new|another|une|moi|ma|la|nouvelle|vraie|physical|plastic|real|actual|proper|debit|bank) ){0,4}(?:${CARD}|(?<=physical |plastic )one),
+ ^(?:an? |une )?(?:physical card|carte physique) (?:please|pls|svp|stp)$`,
 );
 
 export const orderCard: Errand = {

@@ -1,7 +1,8 @@
-import type { Card, Link, ProposedAction } from '@galet/contract/api';
+import type { Card, ProposedAction } from '@galet/contract/api';
 import type { Language } from '@galet/contract/language';
 import type { LimitKind, OptionCode, PlanCode } from '@galet/contract/plans';
 import { inEach, type Words } from '../../text/words';
+import type { Place } from '../shortcuts';
 import type { AmountDoubt, AmountSlot } from '../slots/amounts';
 import type { KnownPayee, PayeeSlot } from '../slots/payees';
 import type { Schedule } from '../slots/schedule';
@@ -50,7 +51,7 @@ export interface Choice {
 export interface Question {
   ask: Words;
   choices: Choice[];
-  link?: Link;
+  link?: Place;
 }
 
 /** A request leads to its action, to a question, or to the reason why there is nothing to do. */

@@ -3,7 +3,8 @@ import {
   LIMIT_KINDS,
   type LimitKind,
 } from '@galet/contract/plans';
-import { en, fr, type Words } from '../../text/words';
+import { LIMIT_NAMES } from '../../cards/controls';
+import { en, fr } from '../../text/words';
 import { readAmount } from '../slots/amounts';
 import { anyOf, keysFound, oneOf, sole, without } from '../text';
 import {
@@ -16,11 +17,6 @@ import {
 } from './errand';
 import { pickCard, readCard } from './whichCard';
 
-export const LIMIT_NAMES: Record<LimitKind, Words> = {
-  payment: { en: 'Payment limit', fr: 'Plafond de paiement' },
-  withdrawal: { en: 'Withdrawal limit', fr: 'Plafond de retrait' },
-};
-
 export const LIMIT_WORDS: Record<LimitKind, RegExp> = {
   payment: anyOf(
     'pay, payments?, spend*, purchases?, paiements?, payer, achats?, depenses?',
@@ -29,7 +25,7 @@ export const LIMIT_WORDS: Record<LimitKind, RegExp> = {
     'withdraw*, cash, atm, retraits?, retirer, especes, liquide, distributeurs?, dab',
   ),
 };
-const LIMIT = anyOf('limits?, ceiling, cap, plafonds?, limites?');
+const LIMIT = anyOf('limits?, restrict, ceiling, cap, plafonds?, limites?');
 const CARD_LIMIT = anyOf(
   'card (?:s )?limit, monthly, mensuel, (?:plafond|limite) (?:de )?(?:ma |la )?(?:carte|cb)',
 );
@@ -38,13 +34,13 @@ const WINDOW = anyOf(
 );
 
 const WAYS = {
-  up: anyOf(`raise, increase, bump, boost, lift, (?<!set )up, add, higher, more,
+  up: anyOf(`raise, increase, bump, push, extend, boost, lift, (?<!set )up, add, higher, more,
     augmente[rz]?, (?:re)?monte[rz]?, releve[rz]?, r?ajoute[rz]?, de plus`),
   down: anyOf(`lower, reduce, decrease, cut, drop, down, less, off, a?baisse[rz]?,
     redui(?:s|t|re|sez), diminue[rz]?, descend(?:s|re|ez)?, enleve[rz]?, de moins`),
 };
 const SETTING =
-  anyOf(`set, change, make, put, adjust, update, bring, move, max out, ^(?:limit|cap|limite[rz]?),
+  anyOf(`set, change, make, put, adjust, restrict, update, bring, move, max out, ^(?:limit|cap|limite[rz]?),
   (?:want|like|need) (?:a|my)(?= .*\\d), (?:veux|voudrais|aimerais) une?(?= .*\\d), be able to, pouvoir,
   met(?:s|tre|tez)?, passe[rz]?, fixe[rz]?, change[rz], modifie[rz]?, regle[rz]?, porte[rz]?,
   ramene[rz]?, defini[rs], ajuste[rz]?, plafonne[rz]?, limiter`);

@@ -20,14 +20,14 @@ const ON = `(?:in|on|onto|sur|dans|au|a|en) ${MINE}`;
 
 const VERBS = {
   in: anyOf(`save, stash, deposit, add, feed, top up, aside, away, epargne[rz]?,
-    economise[rz]?, de cote, ajoute[rz]?, alimente[rz]?, depose[rz]?, place[rz]?`),
+    economise[rz]?, de cote, ajoute[rz]?, alimente[rz]?, approvisionne[rz]?, rajoute[rz]?, depose[rz]?, place[rz]?`),
   out: anyOf(`withdraw, take, pull, dip, empty, bring, get, retire[rz]?, sors,
     sort(?:ir|ez)?, recupere[rz]?, (?:re)?pren(?:ds?|dre|ez), pioche[rz]?,
     rapatrie[rz]?, vide[rz]?, enleve[rz]?, preleve[rz]?, puise[rz]?, debloque[rz]?,
     retrait, withdrawal`),
 };
 const MOVING =
-  anyOf(`move, put, transfer, send, shift, pop, stick, chuck, throw, park, give, need, want,
+  anyOf(`move, put, pay, transfer, send, shift, pop, stick, chuck, throw, park, give, need, want,
   (?:re)?met(?:s|tre|tez)?, vire[rz]?, virement, transfere[rz]?, verse[rz]?, passe[rz]?,
   envoie, envoye[rz], bascule[rz]?, deplace[rz]?, besoin`);
 

@@ -5,15 +5,10 @@ import {
   type OptionCode,
   type PlanCode,
 } from '@galet/contract/plans';
-import { inEach, type Words } from '../../text/words';
+import { OPTION_NAMES } from '../../plans/changes';
+import { inEach } from '../../text/words';
 import { anyOf, keysFound, oneOf, sole, without } from '../text';
 import type { Errand } from './errand';
-
-export const OPTION_NAMES: Record<OptionCode, Words> = {
-  insurance: { en: 'Insurance', fr: 'Assurance' },
-  assistance: { en: 'Assistance', fr: 'Assistance' },
-  round_up: { en: 'Round-up', fr: 'Arrondi' },
-};
 
 const OPTIONS: Record<OptionCode, RegExp> = {
   insurance: anyOf('insurance, assurance'),
@@ -24,15 +19,15 @@ const OPTIONS: Record<OptionCode, RegExp> = {
 export const NO_LONGER_WANTED = `(?:no longer (?:want|need)|do not (?:want|need)(?=.{0,40} any ?(?:more|longer))|(?:ne )?veux plus)(?=.{0,16} (?:insurance|assurance|assistance|round|arrondi))`;
 const SWITCHES = {
   on: anyOf(`(?:turn|switch|put) (?:[a-z]+ ){0,4}on, on$, (?:re)?activate, enable, add, start, ^round up my, subscribe,
-    sign (?:me )?up, opt (?:me )?in(?:to)?, take out, (?:re)?active[rz]?, ajoute[rz]?, souscri*, allume[rz]?`),
+    sign (?:me )?up, opt (?:me )?in(?:to)?, take out, (?:re)?active[rz]?, r?ajoute[rz]?, souscri*, allume[rz]?, inscri*, ^activation`),
   off: anyOf(`off, deactivate, disable, remove, stop, cancel, drop, end, unsubscribe, get rid of, ${NO_LONGER_WANTED},
-    opt (?:me )?out, desactive[rz]?, resilie[rz]?, arrete[rz]?, enleve[rz]?, coupe[rz]?,
+    opt (?:me )?out, desactive[rz]?, ^desactivation, ^resiliation, resilie[rz]?, arrete[rz]?, enleve[rz]?, coupe[rz]?,
     supprime[rz]?, annule[rz]?, retire[rz]?, stoppe[rz]?`),
 };
 const AN_OPTION = oneOf(...Object.values(OPTIONS)).source;
 const THE_OPTION = `(?:(?:the|my|to|for|of|from|travel|l|les|mon|mes|a|de?|option|moi) ){0,3}(?:${AN_OPTION})`;
 const WANTING = anyOf(
-  `(?:want|like|(?:get|give) me|take|veux|voudrais|prends|prendre|mets|mettre) ${THE_OPTION}`,
+  `(?:want|like|love|buy|need(?! assistance)|get the|me faut|(?:get|give) me|take|veux|voudrais|aimerais|prends|prendre|mets|mettre) ${THE_OPTION}`,
 );
 const SWITCHING = oneOf(SWITCHES.on, SWITCHES.off);
 const SWITCHES_AN_OPTION = anyOf(
@@ -115,8 +110,11 @@ const CHANGING =
   anyOf(`upgrade, downgrade, switch, change, move, go, put, bump, drop, take, subscribe,
   sign (?:me )?up, (?:want|like|(?:get|give) me|veux|voudrais|aimerais)(?= ${THE_PLAN}| a cheaper),
   (?:re)?passe[rz]?, change[rz], bascule[rz]?, retrograde[rz]?, monte[rz]?, (?:re)?descend*,
-  reven(?:ir|ez), reviens, (?:re)?met(?:s|tre|tez), prends, prendre, choisis, souscri*`);
-const TO_A_PLAN = anyOf(`(?:to|on|for|en|a|au|sur|vers) ${THE_PLAN}(?! of)`);
+  reven(?:ir|ez), reviens, (?:re)?met(?:s|tre|tez), prends, prendre, choisis, opte[rz]?, migre[rz]?, make me,
+  ^${THE_PLAN}(?: plan)?(?= (?:please|pls|svp|stp)$), souscri*`);
+const TO_A_PLAN = anyOf(
+  `(?:to|on|for|pour|en|a|au|sur|vers) ${THE_PLAN}(?! of)`,
+);
 
 export const changePlan: Errand = {
   topics: ['plans'],

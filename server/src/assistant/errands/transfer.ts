@@ -47,7 +47,7 @@ function choiceOf(payee: KnownPayee, among: KnownPayee[]): Choice {
   return {
     label: inEach(() =>
       namesakes.length > 1
-        ? `${payee.name} ··${payee.iban.slice(-4)}`
+        ? `${payee.name} ••${payee.iban.slice(-4)}`
         : payee.name,
     ),
     slots: { payee: { ids: [payee.id], sure: true } },
@@ -89,7 +89,7 @@ export const transfer: Errand = {
   verbs: SENDING,
   unless:
     anyOf(`(?:send|pay|give|transfer|wire|refund|reimburse|owe)s? (?:me|us),
-    to me, from (?!my|the|this|current|checking|savings|now|next|tomorrow|\\d|[a-z]+day)[a-z]+(?! \\d\\d? th), ask, request, receive, collect, cancel*, stop, skip, undo,
+    to me, from (?!my|the|this|current|checking|savings|now|next|tomorrow|\\d|[a-z]+day)[a-z]+(?! \\d\\d? th), ask, charge, borrow, take, emprunte*, prends, request, receive, collect, cancel*, stop, skip, undo,
     delete, remove, recall, reverse, failed, refused, declined, pending, status, receipt, show, find, list, check, yesterday(?! s),
     ago, (?:my|that|last) (?:transfer|standing order),
     (?:me|m|nous) (?:envo*|vire*|verse*|rembourse*|paie|paye*|doit|donne*|fait),

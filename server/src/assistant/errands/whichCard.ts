@@ -1,4 +1,4 @@
-import type { Words } from '../../text/words';
+import { cardName } from '../../cards/list';
 import { anyOf, keysFound, sole, without } from '../text';
 import type { KnownCard, Question } from './errand';
 
@@ -12,13 +12,6 @@ const ENDING = anyOf(
   `(?:ending|(?:that )?ends|(?:qui )?(?:se )?(?:finit|finissant|termine|terminant))(?: in| with| par| en)? (\\d{4})`,
 );
 const CARD_WORDS = anyOf(`${CARD}, debit, credit, bleue, galet`);
-
-export function cardName({ kind, last4 }: KnownCard): Words {
-  const digits = last4 && ` ··${last4}`;
-  return kind === 'virtual'
-    ? { en: `Virtual card${digits}`, fr: `Carte virtuelle${digits}` }
-    : { en: `Physical card${digits}`, fr: `Carte physique${digits}` };
-}
 
 export function readCard(phrase: string): { card?: string; rest: string } {
   return {

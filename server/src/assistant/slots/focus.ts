@@ -40,7 +40,7 @@ const CATEGORY_WORDS: Record<Exclude<SpendingCategory, 'other'>, RegExp> = {
 };
 
 const BEFORE_A_NAME = anyOf(
-  `(?:at|on|to|from|with|for|pay|paid|chez|a|de|pour|en|paye|cherche) (?:(?:the|my|le|la|l|mon|ma) )?(?=([a-z]{2,})(?: ([a-z]+))?)`,
+  `(?:at|on|(?<!want |like |need |wish |able |how )to|from|with|for|pay|paid|chez|(?<=paye |envoye |verse |depense )a|de|pour|en|paye|cherche) (?:(?:the|my|le|la|l|mon|ma) )?(?=([a-z]{2,})(?: ([a-z]+))?)`,
   'g',
 );
 const NO_NAME =
@@ -48,7 +48,8 @@ const NO_NAME =
   spen*, depens*, pay*, paid, see, know, look, go, check, view, show, find, list,
   review, hear, get, voir, savoir, combien, quoi, quand, what, how, transactions?,
   operations?, purchases?, achats?, history, historique, recent*, late*, last, past,
-  derni*, far, categor*, ete, coute, verse, credit, debit*, current, checking,
+  derni*, far, categor*, amex, money, out, lot, dollars?, 
+ ete, coute, verse, credit, debit*, current, checking,
   savings, galet, things, stuff, everything, anything, each, than, these, during,
   between, was, were, has, have, are, did, cette, ces, mois, month, week`);
 

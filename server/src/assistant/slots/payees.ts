@@ -24,9 +24,10 @@ interface Mention {
 
 export const SENDING =
   anyOf(`send, transfer, wire, pay, give, move, shoot, ping, chuck, fire, lend,
-  mind (?:sending|transferring|paying), vir, passe[rz]?(?= \\d), prevoi[rs], un paiement,
+  bung, sent, paid, transferred, slip, forward, remit, settle, (?:mind|start) (?:sending|transferring|paying),
+  rend(?:s|re|ez), prete[rz]?, fai(?:s|re|tes) (?:partir|parvenir), vir, passe[rz]?(?= \\d), prevoi[rs], un paiement,
   reimburse, repay, refund, schedule, standing order, (?:recurring|monthly|weekly|a) payment,
-  envoie?s?, envoye[rz]?, vires?, vire[rz], virement, transfere[srz]?, transfert,
+  envoie?s?, envoyi?e[rz]?, vires?, viri?e[rz], virement, transfere[srz]?, transfert,
   paies?, paye[srz]?, verse[srz]?, regle[srz]?, rembourse[srz]?, file[rz]?,
   donne[rz]?, programme[rz]?, planifie[rz]?, balance(?= \\d)`);
 

@@ -1,0 +1,116 @@
+import type { AssistantMessage } from '@galet/contract/api';
+import type { Language } from '@galet/contract/language';
+import { presentDetails } from '../auth/confirmation';
+import type { Reader, Tx } from '../bank';
+import { listCards } from '../cards/list';
+import { inOrder, takeTurns } from '../db/transaction';
+import { currentAccount } from '../ledger/accounts';
+import { listPayees } from '../payees/payees';
+import { dayOf } from '../time/paris';
+import type { Asker } from './answers/answer';
+import { CHIPS } from './chips';
+import type { Classifier } from './classifier/classifier';
+import { offersSupport, understand } from './dialogue/understand';
+import { hasLapsed, latestFrom, saveMessage } from './history';
+import { rejectProposal } from './proposals';
+import { SHORTCUT_LABELS } from './shortcuts';
+import type { MessageRow } from './tables';
+import { wordMove, type Reply } from './wording';
+
+interface Incoming {
+  customerId: string;
+  text: string;
+  language: Language;
+}
+
+async function askerOf(
+  reader: Reader,
+  { customerId, language }: Incoming,
+): Promise<Asker> {
+  const [account, cards, payees] = await Promise.all([
+    currentAccount(reader, customerId),
+    listCards(reader, customerId),
+    listPayees(reader, customerId),
+  ]);
+  return {
+    customerId,
+    language,
+    today: dayOf(reader.now),
+    plan: account.planCode,
+    account,
+    cards,
+    payees,
+  };
+}
+
+function inLanguage(
+  { lines, link, shortcut, chips = [], proposal }: Reply,
+  language: Language,
+): Pick<
+  MessageRow,
+  | 'text'
+  | 'suggestions'
+  | 'shortcut'
+  | 'card'
+  | 'proposedAction'
+  | 'actionStatus'
+> {
+  return {
+    text: lines
+      .flatMap(
+        line => (typeof line === 'object' ? line?.[language] : line) || [],
+      )
+      .join('\n'),
+    suggestions: chips.map(
+      chip => (typeof chip === 'string' ? CHIPS[chip] : chip)[language],
+    ),
+    shortcut:
+      shortcut ??
+      (link ? { label: SHORTCUT_LABELS[link.to][language], link } : null),
+    card: proposal
+      ? {
+          title: proposal.prompt[language],
+          details: presentDetails(proposal.prompt, language),
+        }
+      : null,
+    proposedAction: proposal?.action ?? null,
+    actionStatus: proposal ? 'proposed' : 'none',
+  };
+}
+
+/** Records a customer's message and the reply to it. Nothing else changes. */
+export async function converse(
+  tx: Tx,
+  classifier: Classifier,
+  incoming: Incoming,
+): Promise<AssistantMessage> {
+  const { customerId, text, language } = incoming;
+  const [, [last]] = await inOrder(tx, [
+    takeTurns(`assistant ${customerId}`),
+    latestFrom(tx, customerId, 'assistant', 1).forUpdate(),
+  ]);
+  const memory =
+    last && last.actionStatus !== 'confirmed' && !hasLapsed(last, tx.now)
+      ? last.memory
+      : null;
+  const asker = await askerOf(tx, incoming);
+  const turn = understand(classifier, text, asker, memory ?? undefined);
+  if (last?.actionStatus === 'proposed' && turn.withdraws) {
+    await rejectProposal(tx, last.id);
+  }
+  tx.announce(customerId, 'assistant');
+  await saveMessage(tx, {
+    customerId,
+    sender: 'user',
+    text,
+    topic: turn.move.topic,
+  });
+  return saveMessage(tx, {
+    ...inLanguage(await wordMove(tx, asker, turn.move), language),
+    customerId,
+    sender: 'assistant',
+    topic: turn.move.topic,
+    offersSupport: offersSupport(turn.move),
+    memory: turn.memory,
+  });
+}
