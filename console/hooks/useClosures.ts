@@ -4,10 +4,10 @@ import { TERMS } from '@galet/contract/terms';
 import { useAppForm } from '../../src/hooks/useAppForm';
 import { useCommand, type Command } from '../../src/hooks/useCommand';
 import { useRemote, type Remote } from '../../src/hooks/useRemote';
+import { useSubmission, type Submission } from '../../src/hooks/useSubmission';
 import { parseDay } from '../../src/utils/days';
 import { requiredText, textRule } from '../../src/utils/validation';
 import { addClosure, listClosures, removeClosure } from '../services/desk';
-import type { Submission } from './submission';
 import { useWords } from './useWords';
 
 export function useClosures(): Remote<List<Closure>> {
@@ -28,15 +28,11 @@ export function useNewClosure(): Submission<Closure> {
     }),
     defaultValues: { day: '', reason: '' },
   });
-  const command = useCommand(addClosure, {
+  return useSubmission(form, addClosure, {
     success: t('closures.added'),
-    onRefusal: form.showRefusal,
+    request: ({ day, reason }) => ({
+      body: { day: parseDay(day) ?? day, reason },
+    }),
+    onDone: () => form.reset(),
   });
-  const submit = form.handleSubmit(async ({ day, reason }) => {
-    const body = { day: parseDay(day) ?? day, reason };
-    if ((await command.run({ body })).status === 'done') {
-      form.reset();
-    }
-  });
-  return { form, command, submit };
 }

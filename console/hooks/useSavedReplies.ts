@@ -4,13 +4,13 @@ import { TERMS } from '@galet/contract/terms';
 import { useAppForm } from '../../src/hooks/useAppForm';
 import { useCommand, type Command } from '../../src/hooks/useCommand';
 import { useRemote, type Remote } from '../../src/hooks/useRemote';
+import { useSubmission, type Submission } from '../../src/hooks/useSubmission';
 import { requiredText } from '../../src/utils/validation';
 import {
   addSavedReply,
   listSavedReplies,
   removeSavedReply,
 } from '../services/desk';
-import type { Submission } from './submission';
 import { useWords } from './useWords';
 
 export type ReplyText = Pick<SavedReply, 'language' | 'text'>;
@@ -38,15 +38,9 @@ export function useNewReply(
     schema: NEW_REPLY,
     defaultValues: { title: '', ...start },
   });
-  const command = useCommand(addSavedReply, {
+  return useSubmission(form, addSavedReply, {
     success: t('replies.added'),
-    onRefusal: form.showRefusal,
+    request: body => ({ body }),
+    onDone: onSaved,
   });
-  const submit = form.handleSubmit(async body => {
-    const outcome = await command.run({ body });
-    if (outcome.status === 'done') {
-      onSaved(outcome.data);
-    }
-  });
-  return { form, command, submit };
 }

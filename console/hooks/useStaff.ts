@@ -17,6 +17,7 @@ import {
   type Remote,
   type RemotePages,
 } from '../../src/hooks/useRemote';
+import { useSubmission, type Submission } from '../../src/hooks/useSubmission';
 import { requiredText } from '../../src/utils/validation';
 import {
   getMe,
@@ -26,7 +27,6 @@ import {
   listMembers,
   removeMember,
 } from '../services/staff';
-import type { Submission } from './submission';
 import { useWords } from './useWords';
 
 interface Inviting extends Submission<NewStaffMember> {
@@ -54,16 +54,15 @@ export function useInviting(): Inviting {
     schema: NEW_MEMBER,
     defaultValues: { name: '', role: 'agent' },
   });
-  const command = useCommand(inviteMember, { onRefusal: form.showRefusal });
   const [sent, setSent] = useState<Inviting['sent']>(null);
-  const submit = form.handleSubmit(async body => {
-    const outcome = await command.run({ body });
-    if (outcome.status === 'done') {
-      setSent({ ...body, ...outcome.data });
+  const submission = useSubmission(form, inviteMember, {
+    request: body => ({ body }),
+    onDone(invitation, member) {
+      setSent({ ...member, ...invitation });
       form.reset();
-    }
+    },
   });
-  return { form, command, submit, sent };
+  return { ...submission, sent };
 }
 
 export function useStaffLog(): RemotePages<StaffLogEntry> {

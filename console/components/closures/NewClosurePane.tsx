@@ -24,7 +24,7 @@ export function NewClosurePane(): ReactNode {
         hint={t('closures.reasonHint')}
         autoComplete="off"
         submitBehavior="submit"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={submit}
       />
       <CommandButton
         command={command}

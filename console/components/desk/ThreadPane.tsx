@@ -4,6 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import type { ThreadSummary } from '@galet/contract/api';
 import { CommandButton } from '../../../src/components/common/CommandButton';
 import { RemoteStandIn } from '../../../src/components/common/RemoteView';
+import { whenDone } from '../../../src/hooks/useCommand';
 import { useSession } from '../../../src/hooks/useSession';
 import {
   useClaim,
@@ -38,12 +39,6 @@ export function ThreadPane({ line, queues, onClosed }: Props): ReactNode {
     }
   }, [isMine, show]);
 
-  async function close(): Promise<void> {
-    if ((await closing.run({ params: { id } })).status === 'done') {
-      onClosed();
-    }
-  }
-
   const standing = isMine
     ? t('desk.status.mine')
     : t(`desk.status.${status}`, { name: agentName });
@@ -71,7 +66,9 @@ export function ThreadPane({ line, queues, onClosed }: Props): ReactNode {
               icon={Check}
               variant="secondary"
               compact
-              onPress={close}
+              onPress={() =>
+                closing.run({ params: { id } }).then(whenDone(onClosed))
+              }
             />
           )}
         </>

@@ -29,7 +29,7 @@ export function InvitePane(): ReactNode {
         label={t('person.name')}
         autoComplete="off"
         submitBehavior="submit"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={submit}
       />
       <SegmentedField
         control={form.control}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ActionCard } from '@galet/contract/api';
 import { TERMS } from '@galet/contract/terms';
 import { useProposal } from '../../hooks/chat/useProposal';
+import { whenDone } from '../../hooks/useCommand';
 import { Button } from '../common/Button';
 import { CommandButton } from '../common/CommandButton';
 import { DetailRows } from '../common/DetailRows';
@@ -38,15 +39,7 @@ function ExpiredSheet({ card, onClose }: Props): ReactNode {
 function OpenSheet({ messageId, card, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { confirm, reject, refusal } = useProposal();
-
-  async function decide(
-    command: typeof confirm | typeof reject,
-  ): Promise<void> {
-    const outcome = await command.run({ params: { id: messageId } });
-    if (outcome.status === 'done') {
-      onClose();
-    }
-  }
+  const proposal = { params: { id: messageId } };
 
   return (
     <Sheet
@@ -63,7 +56,7 @@ function OpenSheet({ messageId, card, onClose }: Props): ReactNode {
               label={t('common.confirm')}
               icon={Fingerprint}
               disabled={reject.busy}
-              onPress={() => decide(confirm)}
+              onPress={() => confirm.run(proposal).then(whenDone(onClose))}
             />
           )}
           <CommandButton
@@ -71,7 +64,7 @@ function OpenSheet({ messageId, card, onClose }: Props): ReactNode {
             label={t('assistant.card.reject')}
             variant="quiet"
             disabled={confirm.busy}
-            onPress={() => decide(reject)}
+            onPress={() => reject.run(proposal).then(whenDone(onClose))}
           />
         </>
       }

@@ -3,7 +3,7 @@ import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Outbox } from '../../hooks/chat/useOutbox';
-import { useSpokenReplies } from '../../hooks/chat/useSpokenReplies';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { spacing } from '../../theme/tokens';
 import {
@@ -47,7 +47,7 @@ export function MessageList<Item extends Message, Body extends Written>(
   const animated = !useReducedMotion();
   const list = useRef<FlashListRef<Item | Outgoing<Body>>>(null);
   const days = useMemo(() => dayOpeners(messages), [messages]);
-  useSpokenReplies(messages.filter(isReply));
+  useAnnouncement(messages.filter(isReply).at(-1)?.text ?? '');
 
   useEffect(() => {
     if (outbox?.sendingId) {
