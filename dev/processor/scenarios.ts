@@ -1,4 +1,5 @@
-import { hash, randomUUID } from 'node:crypto';
+import { hash } from 'node:crypto';
+import { newId } from '@galet/server/db/ids';
 import { toEuroCents } from '@galet/server/exchange/rates';
 import { refuseRequest } from '@galet/server/http/refusals';
 import { validated } from '@galet/server/http/validation';
@@ -29,6 +30,30 @@ const NETWORK_RATES: Record<string, string> = {
   TND: '3.38',
 };
 
+/** A payment event in euros at a French shop, unless `facts` says otherwise. */
+export function paymentEvent(
+  type: PaymentEvent['type'],
+  cardId: string,
+  amount: number,
+  facts: Partial<PaymentEvent> = {},
+): PaymentEvent {
+  const id = newId();
+  return {
+    id,
+    type,
+    cardToken: cardTokenOf(cardId),
+    paymentId: id,
+    amount,
+    currency: 'EUR',
+    euroCents: amount,
+    merchant: 'Shop',
+    mcc: '5999',
+    country: 'FR',
+    channel: 'chip',
+    ...facts,
+  };
+}
+
 export async function sendCardEvent(
   simulator: Simulator,
   given: CardEvent,
@@ -37,7 +62,7 @@ export async function sendCardEvent(
     type,
     cardId,
     amount = 0,
-    paymentId = randomUUID(),
+    paymentId = newId(),
     ...facts
   } = validated(CardEvent, given);
   const { currency } = facts;
@@ -55,18 +80,17 @@ export async function sendCardEvent(
     );
   }
   const send = (step: PaymentEvent['type']): Promise<EventAnswer> =>
-    simulator.emit({
-      ...facts,
-      type: step,
-      cardToken: cardTokenOf(cardId),
-      paymentId,
-      amount,
-      euroCents,
-      mcc: facts.mcc.padStart(4, '0'),
-      country:
-        facts.country ?? (currency === 'EUR' ? 'FR' : currency.slice(0, 2)),
-      final: type === 'reversal' ? given.amount === undefined : facts.final,
-    });
+    simulator.emit(
+      paymentEvent(step, cardId, amount, {
+        ...facts,
+        paymentId,
+        euroCents,
+        mcc: facts.mcc.padStart(4, '0'),
+        country:
+          facts.country ?? (currency === 'EUR' ? 'FR' : currency.slice(0, 2)),
+        final: type === 'reversal' ? given.amount === undefined : facts.final,
+      }),
+    );
 
   const answer = await send(
     type === 'purchase' ? 'card.authorization' : `card.${type}`,

@@ -128,6 +128,16 @@ export class TestCustomer extends StrictCaller {
     );
   }
 
+  /** Into savings, or out if negative. */
+  save(cents: number) {
+    return this.call('POST /savings/move', {
+      body: {
+        direction: cents > 0 ? 'in' : 'out',
+        amountCents: Math.abs(cents),
+      },
+    });
+  }
+
   /** Booked, then available. */
   async balances() {
     const { balanceCents, availableCents } = await this.call('GET /home');

@@ -7,6 +7,7 @@ import type { StaffRole } from '@galet/contract/api';
 import { createScratchDatabase, queryOnce } from '../../dev/database';
 import type { NewCustomer } from '../../dev/sandbox/schemas';
 import { startSandbox } from '../../dev/sandbox/startSandbox';
+import { everyTable } from './everyTable';
 import { StrictCaller, TestCustomer } from './TestCustomer';
 
 export const ZOE = { name: 'Zoé Durand', iban: 'DE89370400440532013000' };
@@ -23,14 +24,22 @@ export async function startFakeBackend({
   parts,
 }: Options = {}) {
   const database = await createScratchDatabase();
+  const errors: any[] = [];
   const { url, sandbox, stop } = await startSandbox({
     databaseUrl: database.url,
     port: 0,
     start: instantOf(start, 10),
     parts,
-    logger: { level: 'error' },
+    logger: {
+      level: 'error',
+      stream: { write: line => errors.push(JSON.parse(line)) },
+    },
   });
   const { bank, standIns } = sandbox;
+  const brokenClaims = async () =>
+    (await audit(database.url))
+      .filter(({ offenders }) => offenders.length > 0)
+      .map(({ claim }) => claim);
   return {
     ...standIns,
     url,
@@ -58,14 +67,16 @@ export async function startFakeBackend({
     settle: () => bank.jobs.flush({ retries: true }),
     sql: (text: string, values?: unknown[]) =>
       queryOnce(database.url, text, values),
-    /** Every backend ends with the audit. */
+    ...everyTable(database.url),
+    brokenClaims,
+    /** For a test that causes errors on purpose. */
+    takeErrors: () => errors.splice(0).map(error => error.msg),
+    /** Every backend ends with the audit, and with no error logged. */
     async stop() {
       await stop();
-      const findings = await audit(database.url);
+      const broken = await brokenClaims();
       await database.drop();
-      expect(findings.filter(({ offenders }) => offenders.length > 0)).toEqual(
-        [],
-      );
+      expect([...broken, ...errors]).toEqual([]);
     },
   };
 }
