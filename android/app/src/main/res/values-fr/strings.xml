@@ -1,0 +1,3 @@
+<resources>
+    <string name="alerts_channel">Alertes du compte</string>
+</resources>
