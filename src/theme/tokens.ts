@@ -54,8 +54,8 @@ export const tierGradients: Record<PlanCode, readonly [string, string]> = {
 
 /** Laid over a blocked card. */
 export const frostGradient = [
-  'rgba(239, 246, 255, 0.82)',
-  'rgba(191, 219, 254, 0.62)',
+  'rgba(219, 234, 254, 0.86)',
+  'rgba(191, 219, 254, 0.72)',
 ] as const;
 
 export const radii = {

@@ -17,8 +17,8 @@ import { Row } from '../common/Layout';
 import { Text } from '../common/Text';
 
 const FLAKES = [
-  { size: 132, place: { top: -36, right: -28 } },
-  { size: 84, place: { bottom: -18, left: -14 } },
+  { size: 168, place: { top: -48, right: -44 } },
+  { size: 112, place: { bottom: -36, left: -32 } },
 ];
 
 /** The ice over a blocked card. */
@@ -32,7 +32,7 @@ export function Frost(): ReactNode {
     >
       {FLAKES.map(({ size, place }) => (
         <View key={size} style={[styles.flake, place]}>
-          <Snowflake color={colors.card} size={size} strokeWidth={0.75} />
+          <Snowflake color={colors.card} size={size} strokeWidth={0.5} />
         </View>
       ))}
       <Appear>
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.xl,
     overflow: 'hidden',
   },
-  flake: { position: 'absolute', opacity: 0.7 },
+  flake: { position: 'absolute', opacity: 0.3 },
   badge: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

@@ -17,6 +17,7 @@ const LABEL_EVERY_DAYS = 15;
 export function BalanceChart({ line }: Pick<Outlook, 'line'>): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const { mask } = useHiddenAmounts();
   const lowest = line.reduce((low, point) =>
     point.balanceCents < low.balanceCents ? point : low,
   );
@@ -25,7 +26,6 @@ export function BalanceChart({ line }: Pick<Outlook, 'line'>): ReactNode {
     amount: format.euros(lowest.balanceCents),
     day: format.day(lowest.day, 'short'),
   });
-  const { mask } = useHiddenAmounts();
   const rows = line.map(({ day, balanceCents }) => ({
     label: format.day(day, 'short'),
     amounts: [balanceCents],

@@ -68,10 +68,7 @@ export function Subscriptions({
         <ListRow
           title={t('forecast.yearlyTotal')}
           aside={
-            <Money
-              cents={sumOf(subscriptions, each => each.yearlyCents)}
-              variant="section"
-            />
+            <Money cents={sumOf(subscriptions, each => each.yearlyCents)} />
           }
         />
       </RowGroup>

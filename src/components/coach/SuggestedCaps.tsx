@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Answer } from '@galet/contract/api';
+import type { SpendingCategory } from '@galet/contract/categories';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { useHiddenAmounts } from '../../hooks/useHiddenAmounts';
@@ -10,6 +11,13 @@ import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
 
 const SHOWN = 3;
+/** A cap would change nothing about these. */
+const FIXED_COSTS: SpendingCategory[] = [
+  'housing',
+  'bills',
+  'taxes_fees',
+  'transfers',
+];
 
 export function SuggestedCaps({
   items,
@@ -20,7 +28,9 @@ export function SuggestedCaps({
   const { mask } = useHiddenAmounts();
   const navigation = useAppNavigation();
   const uncapped = suggestions.filter(
-    ({ category }) => !items.some(goal => goal.category === category),
+    ({ category }) =>
+      !FIXED_COSTS.includes(category) &&
+      !items.some(goal => goal.category === category),
   );
   return (
     uncapped.length > 0 && (

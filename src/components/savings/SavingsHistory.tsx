@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useSavingsHistory } from '../../hooks/savings/useSavings';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useHome } from '../../hooks/useHome';
-import { spacing } from '../../theme/tokens';
-import { Card } from '../common/Card';
+import { useFormat } from '../../hooks/useFormat';
+import { CATEGORY_LOOKS } from '../../theme/categories';
+import { Card, RowGroup } from '../common/Card';
+import { ListRow } from '../common/ListRow';
+import { Money } from '../common/Money';
 import { RemoteView } from '../common/RemoteView';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
-import { placeIn, TransactionRow } from '../transactions/TransactionRow';
 
 export function SavingsHistory(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const history = useSavingsHistory();
-  const today = useHome().data?.today;
+  const format = useFormat();
   const seeAll = {
     label: t('common.seeAll'),
     onPress: (): void =>
@@ -33,22 +33,24 @@ export function SavingsHistory(): ReactNode {
               <Text color="secondary">{t('savings.noHistory')}</Text>
             </Card>
           ) : (
-            <View style={styles.days}>
-              {moves.map((move, index) => (
-                <TransactionRow
-                  key={move.id}
-                  transaction={move}
-                  today={today}
-                  {...placeIn(moves, index)}
+            <RowGroup>
+              {moves.map(({ id, category, merchant, day, amountCents }) => (
+                <ListRow
+                  key={id}
+                  {...CATEGORY_LOOKS[category]}
+                  title={merchant}
+                  caption={format.day(day)}
+                  aside={<Money cents={amountCents} signed />}
+                  trailing={null}
+                  onPress={() =>
+                    navigation.navigate('TransactionDetail', { id })
+                  }
                 />
               ))}
-            </View>
+            </RowGroup>
           )
         }
       </RemoteView>
     </Section>
   );
 }
-
-// The last day brings a margin of its own.
-const styles = StyleSheet.create({ days: { marginBottom: -spacing.lg } });

@@ -1,6 +1,5 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,12 +10,15 @@ import {
   useSavingsOpening,
 } from '../../hooks/savings/useSavings';
 import { useFormat } from '../../hooks/useFormat';
+import { useHome } from '../../hooks/useHome';
 import { RowGroup } from '../common/Card';
 import { CommandButton } from '../common/CommandButton';
-import { HeroCard } from '../common/HeroCard';
+import { Column } from '../common/Layout';
 import { ListRow } from '../common/ListRow';
 import { RemoteView } from '../common/RemoteView';
 import { Screen } from '../common/Screen';
+import { Text } from '../common/Text';
+import { accentOf, TierSurface } from '../common/TierSurface';
 
 const EXAMPLE_CENTS = 1000_00;
 
@@ -24,6 +26,7 @@ export function SavingsOffer(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const offer = useSavingsOffer();
+  const plan = useHome().data?.planCode ?? 'basic';
   const opening = useSavingsOpening();
   return (
     <Screen
@@ -42,17 +45,22 @@ export function SavingsOffer(): ReactNode {
       <RemoteView remote={offer} skeleton={{ blocks: [190], rows: 3 }}>
         {({ rateBps }) => (
           <>
-            <HeroCard
-              icon={PiggyBank}
-              tone="teal"
-              title={t('savings.offer.title', {
-                rate: format.percent(rateBps),
-              })}
-              message={t('savings.offer.example', {
-                amount: format.euros(EXAMPLE_CENTS),
-                interest: format.euros(basisPointsOf(EXAMPLE_CENTS, rateBps)),
-              })}
-            />
+            <TierSurface plan={plan}>
+              <Column gap="xs">
+                <Text variant="strong" color={accentOf(plan)} heading={2}>
+                  {t('savings.offer.title')}
+                </Text>
+                <Text variant="balance" color="onDark">
+                  {t('savings.offer.rate', { rate: format.percent(rateBps) })}
+                </Text>
+              </Column>
+              <Text color="onDark">
+                {t('savings.offer.example', {
+                  amount: format.euros(EXAMPLE_CENTS),
+                  interest: format.euros(basisPointsOf(EXAMPLE_CENTS, rateBps)),
+                })}
+              </Text>
+            </TierSurface>
             <RowGroup>
               <ListRow
                 icon={TrendingUp}

@@ -59,6 +59,11 @@ export function PlanWorthScreen({
                 )}
               </HeroCard>
               {finding !== 'early' && <TierCosts worth={worth} />}
+              <Button
+                label={t('worth.allPlans')}
+                variant="quiet"
+                onPress={() => navigation.popTo('Plan')}
+              />
             </>
           );
         }}
