@@ -76,6 +76,7 @@ export async function createTestPhone() {
       },
       unlock: async () => true,
     },
+    wallet: { add: async () => 'unavailable' },
     connectivity: { watch: () => () => {} },
     Gradient: ({ children }) => <View>{children}</View>,
   } as Partial<Device> as Device;
