@@ -64,9 +64,12 @@ export function useThread(id: string, lines: Queues['lines']): Remote<Thread> {
 
 export function useReplies({ id, messages }: Thread): Outbox<Reply> {
   const write = useCommand(writeInThread);
-  return useOutbox<Reply>(`thread ${id}`, messages, body =>
-    write.run({ params: { id }, body }),
-  );
+  return useOutbox<Reply>({
+    name: `thread ${id}`,
+    sender: 'agent',
+    messages,
+    deliver: body => write.run({ params: { id }, body }),
+  });
 }
 
 export function useClaim(): Command<'POST /staff/threads/:id/claim'> {

@@ -15,7 +15,7 @@ body {
 }
 
 /* Text fields draw a ring of their own, and a pane takes the focus only to be read out. */
-:focus-visible {
+:where(:not(input, textarea)):focus-visible {
   outline: 2px solid var(--focus);
   outline-offset: 2px;
 }

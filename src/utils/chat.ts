@@ -15,6 +15,7 @@ export type Message = Pick<
 /** A message that has left the composer and is not yet in the conversation. */
 export interface Outgoing<Body extends Written> {
   id: string;
+  sender: Message['sender'];
   body: Body;
   /** The conversation's last message when this one was written. */
   afterId: string | undefined;
@@ -24,12 +25,12 @@ export interface Outgoing<Body extends Written> {
 
 /** The conversation can show a message before its request is answered, or though the answer was lost. */
 export function hasArrived(
-  { body, afterId }: Outgoing<Written>,
+  { sender, body, afterId }: Outgoing<Written>,
   oldestFirst: readonly Message[],
 ): boolean {
   return oldestFirst
     .slice(oldestFirst.findIndex(({ id }) => id === afterId) + 1)
-    .some(({ text }) => text === body.text);
+    .some(message => message.sender === sender && message.text === body.text);
 }
 
 export function parisDayOf(instant: string): string {
@@ -53,8 +54,4 @@ export function dayOpeners(
     }
   }
   return openers;
-}
-
-export function addLine(text: string, line: string): string {
-  return `${text.trim()}\n${line}`.trim();
 }

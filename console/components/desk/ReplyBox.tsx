@@ -8,7 +8,6 @@ import { Row } from '../../../src/components/common/Layout';
 import { Segmented } from '../../../src/components/common/Segmented';
 import { Text } from '../../../src/components/common/Text';
 import type { Outbox } from '../../../src/hooks/chat/useOutbox';
-import { addLine } from '../../../src/utils/chat';
 import type { Reply } from '../../hooks/useThreads';
 import { useWords } from '../../hooks/useWords';
 import { SavedRepliesSheet } from './SavedRepliesSheet';
@@ -81,7 +80,7 @@ export function ReplyBox({ outbox, language }: Props): ReactNode {
       {browsing && (
         <SavedRepliesSheet
           start={{ language, text }}
-          onPick={saved => outbox.change({ text: addLine(text, saved) })}
+          onPick={saved => outbox.change({ text: `${text}\n${saved}`.trim() })}
           onClose={() => setBrowsing(false)}
         />
       )}

@@ -71,10 +71,18 @@ export function SavedRepliesSheet({
       matchesSearch(reply.title + reply.text, search),
   );
 
+  if (adding) {
+    return (
+      <NewReplySheet
+        start={{ ...start, language }}
+        onSaved={reply => setLanguage(reply.language)}
+        onClose={() => setAdding(false)}
+      />
+    );
+  }
   return (
     <Sheet
       title={t('replies.title')}
-      tall
       onClose={onClose}
       header={
         <Row>
@@ -124,13 +132,6 @@ export function SavedRepliesSheet({
           )
         }
       </RemoteView>
-      {adding && (
-        <NewReplySheet
-          start={{ ...start, language }}
-          onSaved={reply => setLanguage(reply.language)}
-          onClose={() => setAdding(false)}
-        />
-      )}
     </Sheet>
   );
 }

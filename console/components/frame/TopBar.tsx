@@ -17,7 +17,7 @@ import { Brand } from './Brand';
 function SectionLinks({ names, current, waiting, open }: Sections): ReactNode {
   const t = useWords();
   return (
-    <Row role="navigation" gap="xs" wrap style={styles.links}>
+    <Row role="navigation" gap="none" wrap fill>
       {names.map(name => (
         <Touchable
           key={name}
@@ -47,7 +47,7 @@ export function TopBar(props: {
   const t = useWords();
   const session = useSession();
   return (
-    <Row role="banner" gap="lg" wrap style={styles.bar}>
+    <Row role="banner" gap="lg" style={styles.bar}>
       <Brand />
       <SectionLinks {...props.sections} />
       <Row>
@@ -74,7 +74,6 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.border,
     backgroundColor: colors.card,
   },
-  links: { flexGrow: 1, flexShrink: 1 },
   link: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -61,7 +61,12 @@ export function PhotoPair({ photos }: { photos: readonly Photo[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: '40%', paddingTop: spacing.xs },
+  card: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    padding: spacing.md,
+    paddingTop: spacing.xs,
+  },
   large: { flexBasis: '100%' },
   frame: {
     aspectRatio: 3 / 2,

@@ -5,7 +5,7 @@ import { useFormat } from '../../../src/hooks/useFormat';
 import { useIdentityReview } from '../../hooks/useReviews';
 import { useWords } from '../../hooks/useWords';
 import { Pane } from '../frame/Pane';
-import { Candidates } from './Candidates';
+import { Comparison } from './Comparison';
 import { DeclaredIdentity } from './DeclaredIdentity';
 import { PhotoPair } from './PhotoPair';
 import { Verdicts } from './Verdicts';
@@ -25,19 +25,20 @@ export function ReviewPane({ line }: { line: ReviewSummary }): ReactNode {
       }
     >
       <RemoteView remote={remote} skeleton={{ blocks: [320], rows: 2 }}>
-        {review => (
-          <>
-            <PhotoPair photos={review.photos} />
-            <DeclaredIdentity review={review} />
-            {review.kind === 'recovery' && (
-              <Candidates
-                candidates={review.candidates}
-                chosenId={customerId}
-                onChoose={setCustomerId}
-              />
-            )}
-          </>
-        )}
+        {review =>
+          review.kind === 'recovery' ? (
+            <Comparison
+              review={review}
+              chosenId={customerId}
+              onChoose={setCustomerId}
+            />
+          ) : (
+            <>
+              <PhotoPair photos={review.photos} />
+              <DeclaredIdentity review={review} />
+            </>
+          )
+        }
       </RemoteView>
     </Pane>
   );

@@ -36,6 +36,9 @@ export async function signInAs(role: StaffRole): Promise<void> {
 }
 
 export async function openInvitation(): Promise<void> {
-  const { url } = await sandbox.post<Invitation>('/staff/invitation');
+  const { url } = await sandbox.post<Invitation>('/staff/invitation', {
+    role: 'agent',
+    name: 'Yanis Perrin',
+  });
   location.assign(url);
 }

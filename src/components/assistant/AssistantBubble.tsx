@@ -6,6 +6,7 @@ import { useOpenLink } from '../../hooks/useOpenLink';
 import { Bubble } from '../chat/Bubble';
 import { Button } from '../common/Button';
 import { ProposalCard } from './ProposalCard';
+import { ReplyText } from './ReplyText';
 
 interface Props {
   message: AssistantMessage;
@@ -21,7 +22,7 @@ export function AssistantBubble({ message, onReview }: Props): ReactNode {
   return (
     <Bubble
       voice={isOurs ? 'ours' : 'theirs'}
-      text={message.text}
+      text={isOurs ? message.text : <ReplyText text={message.text} />}
       caption={author}
       sentAt={message.createdAt}
     >

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Outbox } from '../../hooks/chat/useOutbox';
 import { spacing } from '../../theme/tokens';
 import type { Written } from '../../utils/chat';
 import { Chip } from '../common/Chip';
-import { Row } from '../common/Layout';
 
 interface Props {
   texts: readonly string[];
@@ -13,7 +12,7 @@ interface Props {
 
 export function Suggestions({ texts, outbox }: Props): ReactNode {
   return (
-    <Row gap="none" wrap style={styles.chips}>
+    <View style={styles.chips}>
       {texts.map(text => (
         <Chip
           key={text}
@@ -22,8 +21,10 @@ export function Suggestions({ texts, outbox }: Props): ReactNode {
           onPress={() => outbox.send({ text })}
         />
       ))}
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ chips: { columnGap: spacing.sm } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { colors, radii, sizes, spacing, tones } from '../../theme/tokens';
@@ -10,7 +10,7 @@ export type Voice = 'ours' | 'theirs' | 'aside';
 
 interface Props {
   voice: Voice;
-  text: string;
+  text: string | ReactElement;
   /** Who wrote it, or how its sending is going. */
   caption: string;
   sentAt?: string;
@@ -32,13 +32,17 @@ export function Bubble({
   return (
     <Column gap="xs" align={side} style={[styles.lane, { alignSelf: side }]}>
       <Column style={[styles.bubble, styles[voice]]}>
-        <Text
-          variant="message"
-          color={voice === 'ours' ? 'onDark' : 'text'}
-          selectable
-        >
-          {text}
-        </Text>
+        {typeof text === 'string' ? (
+          <Text
+            variant="message"
+            color={voice === 'ours' ? 'onDark' : 'text'}
+            selectable
+          >
+            {text}
+          </Text>
+        ) : (
+          text
+        )}
       </Column>
       {children}
       <Text
@@ -88,8 +92,8 @@ const styles = StyleSheet.create({
   },
   caption: { paddingHorizontal: spacing.xs },
   enclosure: {
-    width: 320,
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: 400,
     borderRadius: radii.lg,
     borderWidth: 1,
     borderColor: colors.border,

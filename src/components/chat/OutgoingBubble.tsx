@@ -35,6 +35,7 @@ export function OutgoingBubble<Body extends Written>({
           <Chip
             label={t('chat.edit')}
             icon={Pencil}
+            disabled={outbox.draft.text !== ''}
             onPress={() => outbox.edit(message)}
           />
           <Chip

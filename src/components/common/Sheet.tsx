@@ -1,15 +1,14 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
-import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { colors, radii, sizes, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { resumeToast } from '../../utils/toast';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
-import { Surface, useSurfaceHeight } from './Surface';
+import { Dialog, Drawer } from './SheetHolders';
+import { Surface, useSurfaceSize } from './Surface';
 import { Text } from './Text';
 
 interface Props {
@@ -25,31 +24,17 @@ interface Props {
   children?: ReactNode;
 }
 
-const SCRIM_OPACITY = 0.4;
+const DESK_WIDTH = 720;
 
 function Panel(props: Props): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const still = useReducedMotion();
-  const maxHeight = useSurfaceHeight() - insets.top - spacing.xl;
-  const sheet = useRef<ActionSheetRef>(null);
-  useEffect(() => sheet.current?.show(), []);
+  const { width, height } = useSurfaceSize();
+  const maxHeight = height - insets.top - spacing.xl;
+  const Holder = width < DESK_WIDTH ? Drawer : Dialog;
 
   return (
-    <ActionSheet
-      ref={sheet}
-      isModal={false}
-      animated={!still}
-      closeOnPressBack={false}
-      closeOnTouchBackdrop={false}
-      onTouchBackdrop={props.onClose}
-      backdropProps={{ accessible: false, focusable: false }}
-      drawUnderStatusBar={false}
-      overlayColor={colors.scrim}
-      defaultOverlayOpacity={SCRIM_OPACITY}
-      safeAreaInsets={insets}
-      containerStyle={styles.sheet}
-    >
+    <Holder onClose={props.onClose}>
       <Column
         gap="none"
         style={[
@@ -84,11 +69,11 @@ function Panel(props: Props): ReactNode {
           </Column>
         )}
       </Column>
-    </ActionSheet>
+    </Holder>
   );
 }
 
-/** A bottom sheet, open for as long as it is mounted. */
+/** A bottom sheet, or a dialog at a desk, open for as long as it is mounted. */
 export function Sheet(props: Props): ReactNode {
   useEffect(() => resumeToast, []);
 
@@ -114,12 +99,6 @@ export function Sheet(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sheet: {
-    maxWidth: sizes.reading,
-    backgroundColor: colors.page,
-    borderTopLeftRadius: radii.xl,
-    borderTopRightRadius: radii.xl,
-  },
   panel: { flexShrink: 1 },
   header: { padding: spacing.gutter, paddingBottom: spacing.sm },
   content: {

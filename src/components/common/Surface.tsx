@@ -7,31 +7,36 @@ import { layout } from '../../theme/layout';
 import { PrivacyCover } from './PrivacyCover';
 import { Toasts } from './Toasts';
 
-const HeightContext = createContext(0);
+interface Size {
+  width: number;
+  height: number;
+}
 
-export function useSurfaceHeight(): number {
-  return useContext(HeightContext);
+const SizeContext = createContext<Size>({ width: 0, height: 0 });
+
+export function useSurfaceSize(): Size {
+  return useContext(SizeContext);
 }
 
 /** A whole window, the app's or a modal's: it hears touches, and carries the toasts and the cover. */
 export function Surface({ children }: { children: ReactNode }): ReactNode {
   const noteActivity = useActivity();
-  const [height, setHeight] = useState(useSafeAreaFrame().height);
+  const [size, setSize] = useState<Size>(useSafeAreaFrame());
   return (
     <GestureHandlerRootView>
       <View
         style={layout.fill}
-        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
         onStartShouldSetResponderCapture={() => {
           noteActivity();
           return false;
         }}
       >
-        <HeightContext value={height}>
+        <SizeContext value={size}>
           <View style={layout.fill} collapsable={false}>
             {children}
           </View>
-        </HeightContext>
+        </SizeContext>
         <Toasts />
         <PrivacyCover />
       </View>

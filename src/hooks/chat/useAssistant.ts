@@ -28,10 +28,11 @@ export function useAssistant(): Assistant {
   const ask = useCommand(askAssistant);
   const [proposalId, showProposal] = useState<string | null>(null);
 
-  const outbox = useOutbox<Written>(
-    'assistant',
-    conversation.data,
-    async body => {
+  const outbox = useOutbox<Written>({
+    name: 'assistant',
+    sender: 'user',
+    messages: conversation.data,
+    async deliver(body) {
       const outcome = await ask.run({ body });
       if (outcome.status === 'done' && outcome.data.card) {
         Keyboard.dismiss();
@@ -39,7 +40,7 @@ export function useAssistant(): Assistant {
       }
       return outcome;
     },
-  );
+  });
 
   const proposal = conversation.data?.find(({ id }) => id === proposalId);
   return { conversation, outbox, proposal, showProposal };

@@ -1,10 +1,9 @@
 import { nanoid } from 'nanoid';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { TERMS } from '@galet/contract/terms';
 import { draftSaved } from '../../store/slices/cache';
 import type { RootState } from '../../store/types';
 import {
-  addLine,
   hasArrived,
   type Message,
   type Outgoing,
@@ -34,18 +33,28 @@ export interface Outbox<Body extends Written> extends Kept<Body> {
   /** Sends something else, and leaves the draft alone. */
   send(body: Body): void;
   resend(message: Outgoing<Body>): void;
-  /** Takes a failed message back into the composer. */
+  /** Takes a failed message back into the empty composer. */
   edit(message: Outgoing<Body>): void;
+}
+
+interface Channel<Body extends Written> {
+  /** The name of its draft. */
+  name: string;
+  sender: Message['sender'];
+  /** Oldest first. */
+  messages: readonly Message[] | undefined;
+  deliver(body: Body): Promise<Outcome<unknown>>;
 }
 
 const BLANK: Kept<Written> = { draft: { text: '' }, outgoing: [] };
 
 /** Keeps what the user writes, through failures and sign-ins, until the conversation shows it. */
-export function useOutbox<Body extends Written>(
-  name: string,
-  messages: readonly Message[] | undefined,
-  deliver: (body: Body) => Promise<Outcome<unknown>>,
-): Outbox<Body> {
+export function useOutbox<Body extends Written>({
+  name,
+  sender,
+  messages,
+  deliver,
+}: Channel<Body>): Outbox<Body> {
   const dispatch = useAppDispatch();
   const offline = useOffline();
   const [sendingId, setSendingId] = useState<string | null>(null);
@@ -53,7 +62,9 @@ export function useOutbox<Body extends Written>(
     (cache.drafts[name] ?? BLANK) as Kept<Body>;
   const { draft, outgoing: sent } = useAppSelector(keptIn);
 
-  const outgoing = sent.filter(one => !hasArrived(one, messages ?? []));
+  const isAwaited = (one: Outgoing<Body>): boolean =>
+    !hasArrived(one, messages ?? []);
+  const outgoing = sent.filter(isAwaited);
   const ready = messages !== undefined && !offline && sendingId === null;
   const text = draft.text.replaceAll('\0', '').trim();
   const excess = Math.max(text.length - TERMS.messageMaxLength, 0);
@@ -65,6 +76,12 @@ export function useOutbox<Body extends Written>(
       dispatch(draftSaved({ name, values: { ...kept, ...update(kept) } }));
     });
   }
+
+  useEffect(() => {
+    if (outgoing.length < sent.length) {
+      keep(kept => ({ outgoing: kept.outgoing.filter(isAwaited) }));
+    }
+  });
 
   async function resend({ id, body }: Outgoing<Body>): Promise<void> {
     setSendingId(id);
@@ -79,7 +96,12 @@ export function useOutbox<Body extends Written>(
   }
 
   function send(body: Body): void {
-    const message = { id: nanoid(), body, afterId: messages?.at(-1)?.id };
+    const message = {
+      id: nanoid(),
+      sender,
+      body,
+      afterId: messages?.at(-1)?.id,
+    };
     keep(() => ({ outgoing: [...outgoing, message] }));
     void resend(message);
   }
@@ -102,7 +124,7 @@ export function useOutbox<Body extends Written>(
     resend,
     edit: ({ id, body }) =>
       keep(() => ({
-        draft: { ...draft, ...body, text: addLine(body.text, text) },
+        draft: { ...draft, ...body },
         outgoing: outgoing.filter(one => one.id !== id),
       })),
   };

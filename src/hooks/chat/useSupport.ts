@@ -32,11 +32,12 @@ interface SupportChat {
 export function useSupportChat(transactionId?: string): SupportChat {
   const conversation = useOldestFirst(useRemotePages(listSupportMessages, {}));
   const write = useCommand(writeToSupport);
-  const outbox = useOutbox<NewSupportMessage>(
-    'support',
-    conversation.data,
-    body => write.run({ body }),
-  );
+  const outbox = useOutbox<NewSupportMessage>({
+    name: 'support',
+    sender: 'user',
+    messages: conversation.data,
+    deliver: body => write.run({ body }),
+  });
 
   const change = useEffectEvent(outbox.change);
   useEffect(() => {
