@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, statSync } from 'node:fs';
 import { readFile, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import fastifyStatic from '@fastify/static';
@@ -48,6 +49,14 @@ async function build(version: string): Promise<void> {
   }
 }
 
+/** Vite runs one build of a project at a time, and another server's may be this very one. */
+async function waitIfBusy(error: Error): Promise<void> {
+  if (!error.message.includes('another Vite build')) {
+    throw error;
+  }
+  await sleep(1000);
+}
+
 let turn: Promise<unknown> = Promise.resolve();
 
 /** The folder that holds a build of the sources as they are now. */
@@ -55,8 +64,8 @@ export function currentPreview(): Promise<string> {
   const folder = turn.then(async () => {
     const version = fingerprint();
     mkdirSync(BUILDS, { recursive: true });
-    if (!existsSync(join(BUILDS, version))) {
-      await build(version);
+    while (!existsSync(join(BUILDS, version))) {
+      await build(version).catch(waitIfBusy);
     }
     return join(BUILDS, version);
   });

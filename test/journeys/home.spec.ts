@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 
-test.use({ permissions: ['clipboard-read'] });
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
 test('Home is one request, and a payment shows live, once from pending to booked', async ({
   bank,
@@ -71,7 +71,7 @@ test('a decline rings the bell, and its alert leads to the reason and the fix', 
   await phone.sees('No money moved');
   await phone.isAccessible();
   await phone.tap(/Unblock/);
-  await expect(phone.page.getByRole('heading', { level: 1 })).toHaveText(
-    'Cards',
-  );
+  await expect(
+    phone.page.getByRole('heading', { level: 1, name: 'Cards' }),
+  ).toBeVisible();
 });

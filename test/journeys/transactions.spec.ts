@@ -63,9 +63,9 @@ test('"Something wrong?" blocks the card on the way to Support', async ({
   await phone.tap('Something wrong?');
   await phone.tap('Block the card and write to us');
 
-  await expect(phone.page.getByRole('heading', { level: 1 })).toHaveText(
-    'Support',
-  );
+  await expect(
+    phone.page.getByRole('heading', { level: 1, name: 'Support' }),
+  ).toBeVisible();
   const { items } = await bank.call(alex, 'GET /cards');
   expect(items).toMatchObject([{ status: 'blocked' }]);
 });

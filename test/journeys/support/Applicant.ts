@@ -10,7 +10,7 @@ export class Applicant {
   readonly #bank;
   readonly #phone;
   readonly #firstName;
-  readonly #number = `06 39 98 10 ${10 + applicants++}`;
+  readonly #number = `06 12 34 10 ${10 + applicants++}`;
 
   constructor(bank: Bank, phone: Phone, firstName: string) {
     this.#bank = bank;
