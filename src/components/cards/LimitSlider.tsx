@@ -54,7 +54,7 @@ export function LimitSlider({
         <Text variant="caption" color="secondary">
           {format.euros(0)}
         </Text>
-        <Text variant="caption" color="secondary" align="right">
+        <Text variant="caption" color="secondary" align="right" fill>
           {t('limits.ceiling', {
             plan: PLAN_NAMES[plan],
             amount: format.euros(maxCents),

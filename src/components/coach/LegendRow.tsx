@@ -63,6 +63,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: sizes.input + spacing.xs,
+    paddingVertical: spacing.sm,
   },
 });

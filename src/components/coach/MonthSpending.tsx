@@ -44,8 +44,8 @@ export function MonthSpending({ report }: { report: CoachMonth }): ReactNode {
         ]}
       />
       <Donut slices={slices}>
-        <Money cents={spentCents} variant="figure" maxFontSizeMultiplier={1} />
-        <Text variant="small" color="secondary">
+        <Money cents={spentCents} variant="figure" allowFontScaling={false} />
+        <Text variant="small" color="secondary" allowFontScaling={false}>
           {t('coach.spent')}
         </Text>
       </Donut>

@@ -23,6 +23,10 @@ export function TrendChart({ trend }: { trend: MonthTotals[] }): ReactNode {
     label: capitalize(format.month(totals.month, 'name')),
     amounts: SERIES.map(({ field }) => totals[field]),
   }));
+  const values = rows.flatMap(row => row.amounts);
+  if (values.every(cents => cents === 0)) {
+    return null;
+  }
   const sentences = trend.map(({ month, incomeCents, spentCents }) =>
     t('coach.trendMonth', {
       month: format.month(month),
@@ -38,7 +42,7 @@ export function TrendChart({ trend }: { trend: MonthTotals[] }): ReactNode {
     >
       <Plot
         summary={sentences.join(' ')}
-        values={rows.flatMap(row => row.amounts)}
+        values={values}
         labels={trend.map(({ month }) => format.month(month, 'short'))}
         inColumns
       >

@@ -8,7 +8,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import { useOptionSwitch } from '../../hooks/usePlan';
 import { ListRow } from '../common/ListRow';
-import { Pill } from '../common/Pill';
 import { ReviewSheet } from '../common/ReviewSheet';
 import { SwitchRow } from '../common/SwitchRow';
 
@@ -31,12 +30,7 @@ export function OptionSwitch({ option, hasSavings }: Props): ReactNode {
   const { code, monthlyFeeCents } = option;
   const row = { ...LOOKS[code], title: t(`plan.options.${code}.title`) };
   if (option.included) {
-    return (
-      <ListRow
-        {...row}
-        trailing={<Pill tone="success" label={t('plan.included')} />}
-      />
-    );
+    return <ListRow {...row} caption={t('plan.included')} />;
   }
   if (code === 'round_up' && !hasSavings) {
     return (
