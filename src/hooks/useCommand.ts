@@ -33,6 +33,8 @@ export interface CommandOptions<Data> {
   success?: string | ((data: Data) => string);
   /** Returns true when it has shown the refusal; otherwise a toast does. */
   onRefusal?(refusal: Refusal): boolean;
+  /** The screen says by itself that there was no answer, so no toast does. */
+  showsUnanswered?: boolean;
   /** How many times to send again by itself while there is no answer. */
   retries?: number;
   /** Awaited before a signed request leaves, to keep its key somewhere safe. */
@@ -81,7 +83,9 @@ export function useCommand<Name extends RouteName>(
   function report(failure: ApiFailure | undefined): void {
     setUnanswered(isUnanswered(failure));
     const isShown =
-      failure?.kind === 'refused' && options.onRefusal?.(failure.refusal);
+      failure?.kind === 'refused'
+        ? options.onRefusal?.(failure.refusal)
+        : options.showsUnanswered && isUnanswered(failure);
     if (failure && failure.kind !== 'abandoned' && !isShown) {
       toast.error(describeFailure(failure));
     }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ConfirmationRequest } from '@galet/contract/api';
 import type { CommandState } from '../../hooks/useCommand';
-import { Button } from './Button';
+import { Button, type ButtonProps } from './Button';
 import { DetailRows } from './DetailRows';
 import { Notice } from './Notice';
 
@@ -26,13 +26,13 @@ export function ReviewSummary({
 /** Accepts the review, which brings up the passkey. */
 export function ReviewButton({
   command,
-}: {
-  command: CommandState;
-}): ReactNode {
+  variant,
+}: Pick<ButtonProps, 'variant'> & { command: CommandState }): ReactNode {
   const { t } = useTranslation();
   return (
     <Button
       label={t(command.unanswered ? 'common.retry' : 'common.confirm')}
+      variant={variant}
       icon={Fingerprint}
       busy={command.busy}
       disabled={command.offline}

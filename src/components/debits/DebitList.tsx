@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DirectDebit } from '@galet/contract/api';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';
 import type { RemotePages } from '../../hooks/useRemote';
+import { Button } from '../common/Button';
 import { RowCard } from '../common/Card';
 import { HeroCard } from '../common/HeroCard';
 import { PagedList } from '../common/PagedList';
@@ -17,6 +19,7 @@ interface Props {
 
 export function DebitList(list: Props): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const format = useFormat();
   return (
     <PagedList
@@ -42,7 +45,13 @@ export function DebitList(list: Props): ReactNode {
           {...DEBIT_LOOKS.upcoming}
           title={t('debits.emptyTitle')}
           message={t('debits.emptyMessage')}
-        />
+        >
+          <Button
+            label={t('debits.seeIban')}
+            variant="secondary"
+            onPress={() => navigation.navigate('Receive')}
+          />
+        </HeroCard>
       }
     />
   );

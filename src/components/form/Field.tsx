@@ -15,7 +15,7 @@ interface Props {
   label: string;
   hint?: string;
   error?: string;
-  children?: ReactNode;
+  children: ReactNode;
 }
 
 /** A label above a control, and its error or hint below. */

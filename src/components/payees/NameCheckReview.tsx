@@ -23,13 +23,19 @@ export function NameCheckReview({ adding, review }: Props): ReactNode {
   const warnings = request.warnings.filter(warning => warning !== doubt);
   const result = (doubt?.code ?? 'match') as keyof typeof NAME_CHECK_LOOKS;
   const message = doubt?.message ?? t('payees.matchMessage');
+  const hasSaferWay = result === 'close_match' || result === 'no_match';
   useAnnouncement(message);
 
   return (
     <Screen
       title={request.message}
       onBack={review.decline}
-      footer={<ReviewButton command={adding.command} />}
+      footer={
+        <ReviewButton
+          command={adding.command}
+          variant={hasSaferWay ? 'secondary' : 'primary'}
+        />
+      }
     >
       <HeroCard
         {...NAME_CHECK_LOOKS[result]}
@@ -40,7 +46,7 @@ export function NameCheckReview({ adding, review }: Props): ReactNode {
           <CommandButton
             command={adding.lookup}
             label={t('payees.useName')}
-            variant="secondary"
+
             disabled={adding.command.busy}
             onPress={adding.takeHolderName}
           />
@@ -48,7 +54,7 @@ export function NameCheckReview({ adding, review }: Props): ReactNode {
         {result === 'no_match' && (
           <Button
             label={t('payees.correct')}
-            variant="secondary"
+
             onPress={review.decline}
           />
         )}

@@ -26,14 +26,12 @@ export function AwaitingVerdict({
         />
       }
     >
-      {!doubt.verdict && (
-        <HeroCard
-          icon={Hourglass}
-          tone="warning"
-          title={t('transfer.doubt.title')}
-          message={t('transfer.doubt.message')}
-        />
-      )}
+      <HeroCard
+        icon={Hourglass}
+        tone="warning"
+        title={t('transfer.doubt.title')}
+        message={t('transfer.doubt.message')}
+      />
     </Screen>
   );
 }

@@ -7,7 +7,6 @@ import type { TransferValues } from '../../hooks/payments/useTransferForm';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOffline } from '../../hooks/useOffline';
 import { RowGroup } from '../common/Card';
-import { Column } from '../common/Layout';
 import { ListRow } from '../common/ListRow';
 import { RemoteView } from '../common/RemoteView';
 import { Text } from '../common/Text';
@@ -42,8 +41,7 @@ export function PayeeField({ control, onPicked }: Props): ReactNode {
   }, [isDeleted, onChange]);
 
   return (
-    <Column gap="xs">
-      <Field label={t('payees.one')} error={fieldState.error?.message} />
+    <Field label={t('payees.one')} error={fieldState.error?.message}>
       <RemoteView remote={remote} skeleton={{ rows: 2 }}>
         {({ items }) =>
           picked ? (
@@ -78,6 +76,6 @@ export function PayeeField({ control, onPicked }: Props): ReactNode {
           )
         }
       </RemoteView>
-    </Column>
+    </Field>
   );
 }

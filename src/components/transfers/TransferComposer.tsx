@@ -9,6 +9,7 @@ import { useHome } from '../../hooks/useHome';
 import type { StackParams } from '../../navigation/types';
 import { CommandButton } from '../common/CommandButton';
 import { Screen } from '../common/Screen';
+import { Text } from '../common/Text';
 import { AmountField } from '../form/AmountField';
 import { TextField } from '../form/TextField';
 import { PayeeField } from './PayeeField';
@@ -36,11 +37,18 @@ export function TransferComposer({ wanted, onSent }: Props): ReactNode {
     <Screen
       title={t('shortcuts.Transfer')}
       footer={
-        <CommandButton
-          command={command}
-          label={t('common.continue')}
-          onPress={submit}
-        />
+        <>
+          {command.unanswered && !command.offline && (
+            <Text role="alert" variant="small" color="danger" align="center">
+              {t('transfer.unanswered.unsigned')}
+            </Text>
+          )}
+          <CommandButton
+            command={command}
+            label={t('common.continue')}
+            onPress={submit}
+          />
+        </>
       }
     >
       <PayeeField control={control} onPicked={() => form.setFocus('amount')} />

@@ -18,8 +18,9 @@ interface Props {
 export function TransferReview({ command, review }: Props): ReactNode {
   const { t } = useTranslation();
   const { request } = review;
+  const summary = [request, ...request.warnings].map(({ message }) => message);
   useAnnouncement(
-    [request, ...request.warnings].map(({ message }) => message).join('. '),
+    command.unanswered ? t('transfer.unanswered.message') : summary.join('. '),
   );
   return (
     <Screen

@@ -26,7 +26,10 @@ export function VerdictSheet(): ReactNode {
       >
         {verdict.transfer ? (
           <>
-            <Text color="secondary">{t('transfer.verdict.received')}</Text>
+            <Text color="secondary">
+              {verdict.transfer.failureMessage ??
+                t('transfer.verdict.received')}
+            </Text>
             <TransferHero transfer={verdict.transfer} />
           </>
         ) : (

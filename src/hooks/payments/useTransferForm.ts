@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { object, string } from 'yup';
 import type { NewTransfer } from '@galet/contract/api';
 import { TERMS } from '@galet/contract/terms';
@@ -71,13 +71,20 @@ export function useTransferForm(
     draft: TRANSFER_DRAFT,
     serverFields: { amountCents: 'amount' },
   });
+  const untyped = useRef(BLANK);
 
   const fillIn = useEffectEvent(() => {
     const { amountCents, ...others } = wanted;
-    const start = amountCents
-      ? { ...BLANK, amount: format.typed(amountCents) }
-      : form.getValues();
-    form.reset({ ...start, ...others });
+    if (amountCents) {
+      untyped.current = {
+        ...BLANK,
+        ...others,
+        amount: format.typed(amountCents),
+      };
+    }
+    form.reset(
+      amountCents ? untyped.current : { ...form.getValues(), ...others },
+    );
     navigation.replaceParams({});
   });
   const isWanted = Object.keys(wanted).length > 0;
@@ -86,5 +93,17 @@ export function useTransferForm(
       fillIn();
     }
   }, [isWanted]);
+
+  // Only typing is worth keeping: a mode or a transfer merely looked at must not shape the next one.
+  const onLeaving = useEffectEvent(() => {
+    const { amount, label } = form.getValues();
+    if (amount === untyped.current.amount && label === untyped.current.label) {
+      form.discardDraft();
+    }
+  });
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => onLeaving()),
+    [navigation],
+  );
   return form;
 }

@@ -24,6 +24,7 @@ export function useTransferSending(
   const sending = useSubmission(form, sendTransfer, {
     request: values => ({ body: requestOf(values) }),
     reviewIn: 'screen',
+    showsUnanswered: true,
     // The verdict takes the form's place, so a late refusal needs a toast.
     onRefusal: refusal => !inDoubt.current && form.showRefusal(refusal),
     beforeSigned(key) {

@@ -1,6 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { TERMS } from '@galet/contract/terms';
 import { CommandButton } from '../../components/common/CommandButton';
 import { Notice } from '../../components/common/Notice';
@@ -10,6 +11,7 @@ import { NameCheckReview } from '../../components/payees/NameCheckReview';
 import { useNewPayee } from '../../hooks/payments/useNewPayee';
 import { useFormat } from '../../hooks/useFormat';
 import type { ScreenProps } from '../../navigation/types';
+import { type } from '../../theme/tokens';
 
 export function AddPayeeScreen({
   route,
@@ -54,6 +56,7 @@ export function AddPayeeScreen({
         name="iban"
         label={t('payees.iban')}
         hint={t('payees.ibanHint')}
+        style={styles.iban}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
@@ -69,3 +72,8 @@ export function AddPayeeScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // A French IBAN then shows whole on the narrowest phone.
+  iban: { fontSize: type.body.fontSize },
+});
