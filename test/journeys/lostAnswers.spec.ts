@@ -1,8 +1,6 @@
 import { expect, test } from './support/fixtures';
-import { CAMILLE, reviewTransfer } from './support/payments';
+import { WITH_500, reviewTransfer } from './support/payments';
 import type { Phone } from './support/Phone';
-
-const WITH_500 = { balanceCents: 500_00, payees: [CAMILLE] };
 
 /** Signs a €100 transfer over a link that drops the request, or only its answer. */
 async function sendAndLose(phone: Phone, lost: 'request' | 'answer') {

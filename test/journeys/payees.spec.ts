@@ -47,6 +47,15 @@ test('a new payee’s name is checked before the passkey, and its first transfer
   await phone.fill({ Amount: '500' });
   await phone.tap('Continue');
   await phone.sees(/^€400 left until/);
+
+  await phone.fill({ Amount: '1 200' });
+  await phone.choose('Scheduled');
+  await phone.pickDay(
+    'Date',
+    (await bank.now()).plus({ days: 1 }).toISODate()!,
+  );
+  await phone.tap('Continue');
+  await phone.sees(/it may be a scam/);
 });
 
 test('a payee is found, renamed and deleted', async ({ bank, phone }) => {

@@ -77,6 +77,7 @@ test('without the code, photos that staff approve recover the account under a ne
   await phone.tap('Continue');
   await phone.tap('Take photo, Your ID');
   await phone.tap('Take photo, A selfie');
+  await phone.isAccessible();
   await phone.tap('Send the photos');
   await phone.sees('We’re checking your documents');
 

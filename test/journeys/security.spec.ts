@@ -23,6 +23,8 @@ test('a friend’s browser blocks the account, and the recovery code ends the wa
   await phone.isAccessible();
   await phone.tap('Create my code');
   const recoveryCode = await page.getByTestId('code').innerText();
+  await phone.tap('Back');
+  await phone.sees('Is your code saved?');
   await phone.tap('I’ve saved it');
   await phone.tap(/^Emergency code/);
   await phone.tap('Create my code');

@@ -1,12 +1,10 @@
 import { expect, test } from './support/fixtures';
 import {
-  CAMILLE,
+  WITH_500,
   openFromMore,
   reviewTransfer,
   sharedBy,
 } from './support/payments';
-
-const WITH_500 = { balanceCents: 500_00, payees: [CAMILLE] };
 
 test.afterEach(({ bank }) =>
   bank.sandbox.post('/processor', { payouts: 'accept' }),

@@ -9,11 +9,10 @@ import {
 } from '../../hooks/payments/useDebits';
 import { useFormat } from '../../hooks/useFormat';
 import { RowGroup } from '../common/Card';
-import { CommandButton } from '../common/CommandButton';
 import { ListRow } from '../common/ListRow';
-import { Sheet } from '../common/Sheet';
 import { SwitchRow } from '../common/SwitchRow';
 import { AmountField } from '../form/AmountField';
+import { FormSheet } from '../form/FormSheet';
 
 interface Props {
   mandate: Mandate;
@@ -24,28 +23,22 @@ function CapSheet({
   onClose,
 }: Props & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const { form, command, submit } = useCreditorCap(mandate, onClose);
+  const capping = useCreditorCap(mandate, onClose);
   return (
-    <Sheet
+    <FormSheet
       title={t('debits.cap.title')}
       onClose={onClose}
-      footer={
-        <CommandButton
-          command={command}
-          label={t('common.save')}
-          onPress={submit}
-        />
-      }
+      submission={capping}
     >
       <AmountField
-        control={form.control}
+        control={capping.form.control}
         name="cap"
         label={t('debits.cap.label')}
         hint={t('debits.cap.hint')}
         placeholder=""
-        onSubmitEditing={submit}
+        onSubmitEditing={capping.submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Payee } from '@galet/contract/api';
 import { usePayeeRenaming } from '../../hooks/payments/usePayees';
-import { CommandButton } from '../common/CommandButton';
-import { Sheet } from '../common/Sheet';
+import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
 
 interface Props {
@@ -13,27 +12,21 @@ interface Props {
 
 export function RenameSheet({ payee, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const { form, command, submit } = usePayeeRenaming(payee, onClose);
+  const renaming = usePayeeRenaming(payee, onClose);
   return (
-    <Sheet
+    <FormSheet
       title={t('payees.rename')}
       onClose={onClose}
-      footer={
-        <CommandButton
-          command={command}
-          label={t('common.save')}
-          onPress={submit}
-        />
-      }
+      submission={renaming}
     >
       <TextField
-        control={form.control}
+        control={renaming.form.control}
         name="nickname"
         label={t('payees.nickname')}
         hint={t('payees.nicknameHint', { name: payee.name })}
         autoCapitalize="words"
-        onSubmitEditing={submit}
+        onSubmitEditing={renaming.submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

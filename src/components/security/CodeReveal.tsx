@@ -1,5 +1,6 @@
+import { usePreventRemove } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -32,13 +33,23 @@ export function CodeReveal({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [leaving, setLeaving] = useState(false);
+  const [saved, setSaved] = useState(false);
   useAnnouncement(t('security.code.shownOnce'));
+  usePreventRemove(!saved, () => setLeaving(true));
+  useEffect(() => {
+    if (saved) {
+      navigation.goBack();
+    }
+  }, [navigation, saved]);
+
   return (
     <Screen
       title={t(`security.${kind}.title`)}
-      onBack={() => setLeaving(true)}
       footer={
-        <Button label={t('security.code.saved')} onPress={navigation.goBack} />
+        <Button
+          label={t('security.code.saved')}
+          onPress={() => setSaved(true)}
+        />
       }
     >
       <Notice
@@ -49,7 +60,7 @@ export function CodeReveal({
       <Card gap="sm">
         {picture}
         <Text
-          variant="title"
+          variant="section"
           align="center"
           selectable
           tabular
@@ -71,7 +82,7 @@ export function CodeReveal({
           title={t('security.code.leaveTitle')}
           message={t('security.code.leaveMessage')}
           confirmLabel={t('security.code.saved')}
-          onConfirm={navigation.goBack}
+          onConfirm={() => setSaved(true)}
           onClose={() => setLeaving(false)}
         />
       )}

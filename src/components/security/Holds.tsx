@@ -4,9 +4,8 @@ import type { Security } from '@galet/contract/api';
 import { useEmergencyRelease } from '../../hooks/security/useSecurity';
 import { useFormat } from '../../hooks/useFormat';
 import { Button } from '../common/Button';
-import { CommandButton } from '../common/CommandButton';
 import { Notice } from '../common/Notice';
-import { Sheet } from '../common/Sheet';
+import { FormSheet } from '../form/FormSheet';
 import { RecoveryCodeField } from './RecoveryCodeField';
 
 function ReleaseSheet({ onClose }: { onClose(): void }): ReactNode {
@@ -14,19 +13,14 @@ function ReleaseSheet({ onClose }: { onClose(): void }): ReactNode {
   const release = useEmergencyRelease(onClose);
   const title = t('security.emergencyHold.release');
   return (
-    <Sheet
+    <FormSheet
       title={title}
       onClose={onClose}
-      footer={
-        <CommandButton
-          command={release.command}
-          label={title}
-          onPress={release.submit}
-        />
-      }
+      submission={release}
+      submitLabel={title}
     >
       <RecoveryCodeField submission={release} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

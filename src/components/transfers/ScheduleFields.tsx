@@ -32,6 +32,16 @@ export function ScheduleFields({ control, today }: Props): ReactNode {
           label: t(`transfer.mode.${value}`),
         }))}
       />
+      {mode !== 'instant' && (
+        <DateField
+          control={control}
+          name="executeOn"
+          label={t(repeats ? 'transfer.firstDay' : 'transfer.day')}
+          hint={t('transfer.dayHint', { hour: TERMS.scheduledRunHour })}
+          min={tomorrow}
+          max={shiftDay(today, 1, 'years')}
+        />
+      )}
       {repeats && (
         <SegmentedField
           control={control}
@@ -41,16 +51,6 @@ export function ScheduleFields({ control, today }: Props): ReactNode {
             value,
             label: t(`transfer.recurrence.${value}`),
           }))}
-        />
-      )}
-      {mode !== 'instant' && (
-        <DateField
-          control={control}
-          name="executeOn"
-          label={t(repeats ? 'transfer.firstDay' : 'transfer.day')}
-          hint={t('transfer.dayHint', { hour: TERMS.scheduledRunHour })}
-          min={tomorrow}
-          max={shiftDay(today, 1, 'years')}
         />
       )}
       {repeats && (

@@ -6,6 +6,8 @@ export const CAMILLE = {
   iban: 'DE89370400440532013000',
 };
 
+export const WITH_500 = { balanceCents: 500_00, payees: [CAMILLE] };
+
 export async function openFromMore(phone: Phone, entry: string) {
   await phone.tab('More');
   await phone.tap(entry);
