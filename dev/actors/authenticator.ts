@@ -5,7 +5,7 @@ import {
   randomBytes,
   sign,
 } from 'node:crypto';
-import { isoCBOR } from '@simplewebauthn/server/helpers';
+import { cose, isoCBOR } from '@simplewebauthn/server/helpers';
 import type {
   Assertion,
   AssertionOptions,
@@ -36,11 +36,8 @@ function clientData(type: string, challenge: string, origin: string): Buffer {
   return Buffer.from(JSON.stringify({ type, challenge, origin }));
 }
 
-/** Makes a P-256 passkey and the real WebAuthn response that registers it. */
-export function makeKey(
-  options: RegistrationOptions,
-  origin: string,
-): { key: SoftwareKey; registration: Registration } {
+/** A P-256 pair: the private key as a JWK, the public one as WebAuthn stores it. */
+export function newKeyPair(): { privateKey: string; coseKey: Uint8Array } {
   const { privateKey } = generateKeyPairSync('ec', {
     namedCurve: 'P-256',
     privateKeyEncoding: { type: 'pkcs8', format: 'pem' },
@@ -49,15 +46,23 @@ export function makeKey(
   const jwk = createPrivateKey(privateKey).export({ format: 'jwk' });
   const point = (coordinate = ''): Uint8Array =>
     new Uint8Array(Buffer.from(coordinate, 'base64url'));
-  const coseKey = isoCBOR.encode(
-    new Map<number, number | Uint8Array>([
-      [1, 2],
-      [3, -7],
-      [-1, 1],
-      [-2, point(jwk.x)],
-      [-3, point(jwk.y)],
-    ]),
-  );
+  const { COSEKEYS: field, COSEKTY, COSEALG, COSECRV } = cose;
+  const coseKey = new Map<number, number | Uint8Array>([
+    [field.kty, COSEKTY.EC2],
+    [field.alg, COSEALG.ES256],
+    [field.crv, COSECRV.P256],
+    [field.x, point(jwk.x)],
+    [field.y, point(jwk.y)],
+  ]);
+  return { privateKey: JSON.stringify(jwk), coseKey: isoCBOR.encode(coseKey) };
+}
+
+/** Makes a passkey and the real WebAuthn response that registers it. */
+export function makeKey(
+  options: RegistrationOptions,
+  origin: string,
+): { key: SoftwareKey; registration: Registration } {
+  const { privateKey, coseKey } = newKeyPair();
   const rawId = randomBytes(16);
   const authData = Buffer.concat([
     authenticatorData(options.rp.id, ASSERTION_FLAGS + HOLDS_A_CREDENTIAL),
@@ -78,7 +83,7 @@ export function makeKey(
     key: {
       credentialId: id,
       userId: Buffer.from(options.user.id, 'base64url').toString(),
-      privateKey: JSON.stringify(jwk),
+      privateKey,
     },
     registration: {
       id,

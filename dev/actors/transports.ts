@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import type { FastifyInstance, InjectOptions } from 'fastify';
+import { Agent, type Dispatcher } from 'undici';
 
 export interface Outgoing {
   method: string;
@@ -16,22 +17,27 @@ export interface Incoming {
 
 export type Transport = (request: Outgoing) => Promise<Incoming>;
 
+const connections = new Agent({ headersTimeout: 20_000 });
+
+/** Light enough to generate load. */
 export function overHttp(
-  baseUrl: string,
-  commonHeaders: () => Record<string, string> = () => ({}),
+  origin: string,
+  commonHeaders: Record<string, string> = {},
 ): Transport {
-  return async ({ method, path, headers, body }) => {
-    const response = await fetch(baseUrl + path, {
-      method,
-      body,
-      headers: { ...commonHeaders(), ...headers },
-    });
-    return {
-      status: response.status,
-      headers: Object.fromEntries(response.headers),
-      bytes: Buffer.from(await response.arrayBuffer()),
-    };
-  };
+  return ({ method, path, headers, body }) =>
+    connections
+      .request({
+        origin,
+        method: method as Dispatcher.HttpMethod,
+        path,
+        body: body as string,
+        headers: { ...commonHeaders, ...headers },
+      })
+      .then(async response => ({
+        status: response.statusCode,
+        headers: response.headers,
+        bytes: Buffer.from(await response.body.arrayBuffer()),
+      }));
 }
 
 /** A label for a made-up visitor, from the range kept for documentation. */

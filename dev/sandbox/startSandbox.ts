@@ -1,38 +1,20 @@
-import { hash } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { FastifyInstance, FastifyServerOptions } from 'fastify';
-import { cachedClassifier } from '@galet/server/assistant/classifier/build';
-import type { Settings } from '@galet/server/bank';
 import { buildServer } from '@galet/server/buildServer';
-import { LIMITS } from '@galet/server/limits';
 import type { BankParts } from '@galet/server/openBank';
-import { createProcessorClient } from '@galet/server/processor/client';
-import { dayOf } from '@galet/server/time/paris';
 import { SoftwarePasskeys } from '../actors/SoftwarePasskeys';
 import { inProcess, overHttp } from '../actors/transports';
 import { signedDelivery } from '../processor/delivery';
-import { USD_PER_EURO } from '../processor/scenarios';
 import { serveSimulator } from '../processor/serveSimulator';
 import { Simulator } from '../processor/Simulator';
 import { MovableClock } from './MovableClock';
 import { Sandbox } from './Sandbox';
 import { serveSandbox } from './serveSandbox';
 import { SmsOutbox } from './SmsOutbox';
+import { REQUEST_SECRET, SANDBOX_SETTINGS, standInParts } from './standInParts';
 import { openSandboxStore } from './store';
-
-export const REQUEST_SECRET = `whsec_${hash('sha256', 'sandbox requests', 'base64')}`;
-
-export const SANDBOX_SETTINGS: Omit<Settings, 'publicUrl'> = {
-  bankCode: '19999',
-  bic: 'GALTFRP0XXX',
-  appleAppId: 'SANDBOX000.fr.galet.app',
-  androidCertificateFingerprints: [Array(32).fill('5A').join(':')],
-  documentKeys: [hash('sha256', 'sandbox documents', 'buffer')],
-  processorEventSecret: `whsec_${hash('sha256', 'sandbox events', 'base64')}`,
-  requestsPerMinute: LIMITS.requestsPerMinute,
-};
 
 export interface SandboxOptions {
   databaseUrl: string;
@@ -79,21 +61,11 @@ export async function startSandbox({
   );
   const { app, bank } = await buildServer(
     {
-      databaseUrl,
-      clock,
-      sms,
-      processor: createProcessorClient(
-        `${url}/simulator/requests`,
-        REQUEST_SECRET,
-      ),
-      rates: {
-        latest: async () => [
-          { currency: 'USD', rate: USD_PER_EURO, day: dayOf(clock.now()) },
-        ],
-      },
-      push: { send: async () => 'delivered' },
-      classifier: await cachedClassifier(),
-      settings: { ...SANDBOX_SETTINGS, publicUrl: url },
+      ...(await standInParts(
+        { databaseUrl, clock, sms },
+        url,
+        `${url}/simulator`,
+      )),
       ...parts,
     },
     { logger },

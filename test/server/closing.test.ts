@@ -189,6 +189,7 @@ test('deletion erases some data at once, and all the rest five years after closi
     'logins',
     'postings',
     'sandbox.passkeys',
+    'staff_log',
   ]);
   await expect(customer.signIn(customer.id)).rejects.toMatchObject({
     code: 'sign_in_failed',

@@ -105,6 +105,8 @@ test("23:30 in Paris on the 31st is still that month's, and the next month start
     { month: '2027-10', spentCents: 160_00, incomeCents: 2000_00 },
     { spentCents: 20_00 },
   ]);
+  expect((await customer.call('GET /home')).tip.kind).toBe('idle_money');
+  await backend.goTo('2027-11-05');
   expect((await customer.call('GET /home')).tip.message).toBe(
     'You have spent €20 so far this month, against €160 in all of last month.',
   );

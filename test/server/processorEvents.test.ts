@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createSigner } from '@galet/server/processor/signing';
 import { paymentEvent } from '../../dev/processor/scenarios';
-import { REQUEST_SECRET } from '../../dev/sandbox/startSandbox';
+import { REQUEST_SECRET } from '../../dev/sandbox/standInParts';
 import { fakeBackend } from '../support/fakeBackend';
 
 const backend = fakeBackend();

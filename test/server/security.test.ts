@@ -92,14 +92,12 @@ test('an SMS code alone recovers nothing, and tells nothing of who is a customer
     await tryWith('+33780000002', realCode),
   ]).toEqual([answer, answer]);
 
-  const { token } = await backend
-    .visitor()
-    .call('POST /recovery/by-identity', {
-      body: {
-        ...(await customer.call('GET /me')),
-        ...(await provedPhone(phone)),
-      },
-    });
+  const { token } = await backend.visitor().call('POST /recovery/by-identity', {
+    body: {
+      ...(await customer.call('GET /me')),
+      ...(await provedPhone(phone)),
+    },
+  });
   await expect(makeNewPasskey(token)).rejects.toMatchObject({
     code: 'wrong_recovery_step',
   });
@@ -119,11 +117,9 @@ test('recovery by code replaces every passkey and session, works once, and holds
     .replaceAll('0', 'o');
   const { phone } = await customer.call('GET /me');
   const recover = async () =>
-    backend
-      .visitor()
-      .call('POST /recovery/by-code', {
-        body: { ...(await provedPhone(phone)), recoveryCode },
-      });
+    backend.visitor().call('POST /recovery/by-code', {
+      body: { ...(await provedPhone(phone)), recoveryCode },
+    });
   await makeNewPasskey((await recover()).token);
 
   expect((await customer.send('GET /home')).status).toBe(401);
