@@ -15,6 +15,7 @@ export const TERMS = {
   signInTries: 5,
   lockMinutes: 15,
   idleMinutes: 5,
+  staffIdleMinutes: 30,
   confirmationMinutes: 2,
   recoveryHoldHours: 72,
   emergencyHoldHours: 24,

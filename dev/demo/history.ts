@@ -56,6 +56,16 @@ async function moveIn(
       executeOn,
     },
   });
+  const listed = (await sandbox.listCustomers()).find(
+    ({ id }) => id === customer.id,
+  );
+  for (const card of listed?.cards.filter(({ kind }) => kind === 'physical') ??
+    []) {
+    await caller.call('POST /cards/:id/activation', {
+      params: card,
+      body: card,
+    });
+  }
   await caller.call('POST /savings');
   await caller.call('PUT /savings/auto', {
     body: { amountCents: persona.savingCents, dayOfMonth: 29 },

@@ -70,7 +70,7 @@ export async function serveSimulator(
       .type('text/html')
       .send(
         page(
-          `<p>The payment was ${status}.</p><a href="galet://deposit">Back to Galet</a>`,
+          `<p>The payment was ${status}.</p><a href="galet://deposit" onclick="if (window.opener) { window.close(); return false; }">Back to Galet</a>`,
         ),
       );
   });

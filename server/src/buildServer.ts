@@ -5,6 +5,7 @@ import Fastify, {
   type FastifyPluginAsync,
   type FastifyServerOptions,
 } from 'fastify';
+import { warmUp } from './assistant/dialogue/understand';
 import { serveWellKnown } from './auth/wellKnown';
 import { EVENT_HANDLERS } from './background';
 import type { Bank } from './bank';
@@ -47,6 +48,7 @@ export async function buildServer(
     ...http,
   });
   const bank = await openBank(parts, app.log);
+  warmUp(bank.classifier);
   app.decorate('streams', new Streams(bank));
   app.addHook('preClose', async () => app.streams.close());
   app.addHook('onClose', bank.close);

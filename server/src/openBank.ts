@@ -1,5 +1,6 @@
 import { CHORES, WORKERS } from './background';
 import type { Bank, Outside } from './bank';
+import { alone } from './db/alone';
 import { migrate } from './db/migrate';
 import { createPool, queryBuilderOn } from './db/pool';
 import { enlistChores } from './due/chores';
@@ -37,7 +38,8 @@ export async function openBank(
     },
   };
   await enlistChores(bank, CHORES);
-  await bank.jobs.start();
+  // Two processes that create the same queues at once deadlock.
+  await alone(pool, 'job queues', () => bank.jobs.start());
   await bank.live.start();
   return bank;
 }

@@ -27,6 +27,8 @@ export const ThreadSummary = z.object({
   agentId: Id.nullable(),
   agentName: z.string().nullable(),
   preview: z.string(),
+  /** Private notes included. */
+  messageCount: z.int(),
   /** How long the customer has waited for a reply; null once answered. */
   waitingMinutes: z.int().nullable(),
 });

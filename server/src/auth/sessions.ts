@@ -9,8 +9,6 @@ import { after } from '../time/clock';
 import { digest, newToken } from './secrets';
 import type { Scope } from './tables';
 
-const STAFF_IDLE_MINUTES = 30;
-
 export interface Session {
   id: string;
   loginId: string;
@@ -65,7 +63,7 @@ export async function startSession(
     .$narrowType<{ role: SignedIn['role'] }>()
     .executeTakeFirstOrThrow();
   const idleMinutes = STAFF.includes(role)
-    ? STAFF_IDLE_MINUTES
+    ? TERMS.staffIdleMinutes
     : TERMS.idleMinutes;
   const expiresAt = after(tx.now, { minutes: idleMinutes });
   const { token } = await issueToken(tx, {

@@ -57,7 +57,7 @@ export async function checkClosing(
   if (position.netCents <= 0) {
     requireNotClosed(position.account);
   } else if (!position.payee) {
-    throw refuse('payee_required', position.netCents);
+    throw refuse('payee_required');
   }
   return position;
 }

@@ -129,8 +129,8 @@ export function deletionObstacles(position: Position): Obstacle[] {
     savingsCents !== null && {
       code: 'savings_open',
       link: { to: 'savings' },
-      en: `Your savings account is open, with ${en.euros(savingsCents)}. Close it.`,
-      fr: `Votre compte d’épargne est ouvert, avec ${fr.euros(savingsCents)}. Clôturez-le.`,
+      en: `Your savings account is open${savingsCents ? `, with ${en.euros(savingsCents)}` : ''}. Close it.`,
+      fr: `Votre compte d’épargne est ouvert${savingsCents ? `, avec ${fr.euros(savingsCents)}` : ''}. Clôturez-le.`,
     },
     account.status !== 'closed' && {
       code: 'account_open',

@@ -1,13 +1,12 @@
 import { refusals, type Obstacle } from '../http/Refusal';
-import { en, fr } from '../text/words';
 
 export const refuse = refusals({
-  payee_required: (cents: number) => ({
+  payee_required: {
     status: 422,
     field: 'payeeId',
-    en: `Choose the payee who receives your ${en.euros(cents)}.`,
-    fr: `Choisissez le bénéficiaire qui recevra vos ${fr.euros(cents)}.`,
-  }),
+    en: 'Choose the payee who receives what is left.',
+    fr: 'Choisissez le bénéficiaire qui recevra le solde.',
+  },
   deletion_blocked: (blockers: Obstacle[]) => ({
     status: 409,
     blockers,

@@ -25,7 +25,7 @@ const refuse = refusals({
     status: 409,
     field: 'category',
     en: 'You already have a cap for this. Edit it instead.',
-    fr: 'Vous avez déjà un plafond pour cela. Modifiez-le plutôt.',
+    fr: 'Vous avez déjà un budget pour cela. Modifiez-le plutôt.',
   },
   target_date_passed: {
     status: 422,

@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import type { Bank } from '../bank';
+import { alone } from '../db/alone';
 import { transact } from '../db/transaction';
 import type { DueWork } from './dueWork';
 
 const BATCH_SIZE = 500;
-const REPLAY_LOCK = 7_000_001;
 
 /** The earliest waiting work. Each kind's cursor steps over instants already tried. */
 async function findNext(
@@ -77,9 +77,7 @@ export async function replay(
   if (!(await findNext(bank, works, cursors, until))) {
     return;
   }
-  const turn = await bank.pool.connect();
-  try {
-    await turn.query('select pg_advisory_lock($1)', [REPLAY_LOCK]);
+  await alone(bank.pool, 'due work', async () => {
     while (!signal?.aborted) {
       const next = await findNext(bank, works, cursors, until);
       const work = next && works[next.rank];
@@ -95,9 +93,5 @@ export async function replay(
       } while (ids.length === BATCH_SIZE && !signal?.aborted);
       cursors[next.rank] = next.dueAt;
     }
-  } finally {
-    await turn
-      .query('select pg_advisory_unlock($1)', [REPLAY_LOCK])
-      .then(() => turn.release(), turn.release);
-  }
+  });
 }

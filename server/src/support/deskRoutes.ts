@@ -1,8 +1,11 @@
+import type { StaffAction } from '@galet/contract/api';
+import type { Tx } from '../bank';
 import { newId } from '../db/ids';
 import { wholeList } from '../db/paging';
 import { AGENT, SUPERVISOR } from '../http/access';
 import { command } from '../http/command';
 import { query, type Route } from '../http/route';
+import { ALL_STAFF } from '../live/LiveBus';
 import { logStaffAction } from '../staff/log';
 import { blockForCustomer, readCustomerFile } from './customerFile';
 import { comingClosures } from './hours';
@@ -13,6 +16,15 @@ import {
   readThread,
   writeInThread,
 } from './threads';
+
+function logTeamChange(
+  tx: Tx,
+  staffId: string,
+  action: StaffAction,
+): Promise<void> {
+  tx.announce(ALL_STAFF, 'support');
+  return logStaffAction(tx, staffId, action);
+}
 
 export const deskRoutes: Route[] = [
   query('GET /staff/threads', {
@@ -61,7 +73,7 @@ export const deskRoutes: Route[] = [
   command('POST /staff/saved-replies', {
     access: AGENT,
     async run(tx, { userId, body }) {
-      await logStaffAction(tx, userId, 'add_saved_reply');
+      await logTeamChange(tx, userId, 'add_saved_reply');
       return tx.db
         .insertInto('savedReplies')
         .values({ id: newId(), ...body })
@@ -72,7 +84,7 @@ export const deskRoutes: Route[] = [
   command('DELETE /staff/saved-replies/:id', {
     access: AGENT,
     async run(tx, { userId, params }) {
-      await logStaffAction(tx, userId, 'remove_saved_reply');
+      await logTeamChange(tx, userId, 'remove_saved_reply');
       await tx.db
         .deleteFrom('savedReplies')
         .where('id', '=', params.id)
@@ -87,7 +99,7 @@ export const deskRoutes: Route[] = [
   command('POST /staff/closures', {
     access: SUPERVISOR,
     async run(tx, { userId, body }) {
-      await logStaffAction(tx, userId, 'add_closure');
+      await logTeamChange(tx, userId, 'add_closure');
       await tx.db
         .insertInto('supportClosures')
         .values(body)
@@ -98,7 +110,7 @@ export const deskRoutes: Route[] = [
   command('DELETE /staff/closures/:day', {
     access: SUPERVISOR,
     async run(tx, { userId, params }) {
-      await logStaffAction(tx, userId, 'remove_closure');
+      await logTeamChange(tx, userId, 'remove_closure');
       await tx.db
         .deleteFrom('supportClosures')
         .where('day', '=', params.day)

@@ -44,9 +44,11 @@ async function summariesWhere(
 ): Promise<ThreadSummary[]> {
   const { rows } = await sql<
     ThreadRow &
-      Pick<Customer, 'identity' | 'language'> & { agentName: string | null }
+      Pick<Customer, 'identity' | 'language'> &
+      Pick<ThreadSummary, 'agentName' | 'messageCount'>
   >`
-    select thread.*, identity, language, (select name from staff where id = agent_id) as agent_name
+    select thread.*, identity, language, (select name from staff where id = agent_id) as agent_name,
+      (select count(*) from support_messages where thread_id = thread.id) as message_count
     from support_threads thread join customers on customers.id = customer_id
     where ${clause} limit ${sql.lit(MOST_THREADS)}`.execute(db);
   return rows.map(
@@ -59,6 +61,7 @@ async function summariesWhere(
       agentId,
       agentName,
       preview,
+      messageCount,
       waitingSince,
     }) => ({
       id,
@@ -69,6 +72,7 @@ async function summariesWhere(
       agentId,
       agentName,
       preview,
+      messageCount,
       waitingMinutes: waitingSince && minutesSince(waitingSince, now),
     }),
   );
@@ -114,12 +118,10 @@ export async function readThread(
   await logStaffAction(reader, agentId, 'view_thread', summary.customerId);
   return {
     ...summary,
-    messages: rows
-      .toReversed()
-      .map(row => ({
-        ...presentSupportMessage(row, language),
-        privateNote: row.privateNote,
-      })),
+    messages: rows.toReversed().map(row => ({
+      ...presentSupportMessage(row, language),
+      privateNote: row.privateNote,
+    })),
   };
 }
 
