@@ -20,7 +20,9 @@ body {
   outline-offset: 2px;
 }
 
-[role='group']:focus-visible {
+/* What scrolls would clip a ring drawn outside it. */
+[role='group']:focus-visible,
+div:not([role]):focus-visible {
   outline-offset: -2px;
 }
 

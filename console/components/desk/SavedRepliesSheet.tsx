@@ -12,14 +12,10 @@ import { Sheet } from '../../../src/components/common/Sheet';
 import { Text } from '../../../src/components/common/Text';
 import { matchesSearch } from '../../../src/utils/choices';
 import { useLanguageChoices } from '../../hooks/useLanguageChoices';
-import {
-  useReplyRemoval,
-  useSavedReplies,
-  type ReplyText,
-} from '../../hooks/useSavedReplies';
+import { useSavedReplies, type ReplyText } from '../../hooks/useSavedReplies';
 import { useWords } from '../../hooks/useWords';
-import { GuardedButton } from '../common/GuardedButton';
 import { NewReplySheet } from './NewReplySheet';
+import { RemoveReplySheet } from './RemoveReplySheet';
 
 interface Props {
   /** The customer's language, and what the agent has typed so far. */
@@ -28,9 +24,13 @@ interface Props {
   onClose(): void;
 }
 
-function ReplyRow(props: { reply: SavedReply; onPress(): void }): ReactNode {
+function ReplyRow(props: {
+  reply: SavedReply;
+  onPress(): void;
+  onRemove(): void;
+}): ReactNode {
   const t = useWords();
-  const { id, title, text } = props.reply;
+  const { title, text } = props.reply;
   return (
     <Row gap="none">
       <Column fill>
@@ -40,16 +40,12 @@ function ReplyRow(props: { reply: SavedReply; onPress(): void }): ReactNode {
           </Text>
         </ListRow>
       </Column>
-      <Row>
-        <GuardedButton
-          label={t('remove')}
-          accessibilityLabel={t('removeNamed', { name: title })}
-          question={t('replies.removeQuestion', { title })}
-          consequence={t('replies.removeConsequence')}
-          command={useReplyRemoval()}
-          request={{ params: { id } }}
-        />
-      </Row>
+      <Button
+        label={t('remove')}
+        accessibilityLabel={t('removeNamed', { name: title })}
+        variant="dangerQuiet"
+        onPress={props.onRemove}
+      />
     </Row>
   );
 }
@@ -65,12 +61,18 @@ export function SavedRepliesSheet({
   const [language, setLanguage] = useState(start.language);
   const [search, setSearch] = useState('');
   const [adding, setAdding] = useState(false);
+  const [removing, setRemoving] = useState<SavedReply | null>(null);
   const found = replies.data?.items.filter(
     reply =>
       reply.language === language &&
       matchesSearch(reply.title + reply.text, search),
   );
 
+  if (removing) {
+    return (
+      <RemoveReplySheet reply={removing} onClose={() => setRemoving(null)} />
+    );
+  }
   if (adding) {
     return (
       <NewReplySheet
@@ -122,6 +124,7 @@ export function SavedRepliesSheet({
                 <ReplyRow
                   key={reply.id}
                   reply={reply}
+                  onRemove={() => setRemoving(reply)}
                   onPress={() => {
                     onPick(reply.text);
                     onClose();

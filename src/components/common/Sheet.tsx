@@ -58,6 +58,7 @@ function Panel(props: Props): ReactNode {
           {props.header}
         </Column>
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
