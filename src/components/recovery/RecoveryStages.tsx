@@ -69,7 +69,6 @@ export function ReviewStage({ recovering }: Props): ReactNode {
 
 export function RefusedStage({ recovering }: Props): ReactNode {
   const { t } = useTranslation();
-  const reason = recovering.remote.data?.reviewReason;
   useAnnouncement(t('recovery.refusedTitle'));
   return (
     <Screen
@@ -87,7 +86,6 @@ export function RefusedStage({ recovering }: Props): ReactNode {
         title={t('recovery.refusedTitle')}
         message={t('recovery.refusedMessage')}
       />
-      {reason ? <Notice tone="warning" message={reason} /> : null}
     </Screen>
   );
 }
