@@ -1,7 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import sharp from 'sharp';
-import { colors, tierGradients } from '../../src/theme/tokens';
 import {
   androidColors,
   androidGradient,
@@ -14,8 +13,12 @@ import {
 const ANDROID = 'android/app/src/main/res';
 const IOS = 'ios/Galet/Images.xcassets';
 
-const { primary, page, onDark } = colors;
-const ground = tierGradients.basic;
+// As in the app's theme, whose React Native types clash with Node's if imported here.
+const primary = '#1E5BAC';
+const page = '#F5F7FF';
+const onDark = '#FFFFFF';
+const ground = ['#2F6FD0', primary] as const;
+
 const appIcon = svg({ canvas: 1024, size: 680, color: onDark }, ground);
 const launchMark = svg({ canvas: 288, size: 288, color: primary });
 
