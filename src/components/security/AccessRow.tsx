@@ -30,8 +30,7 @@ export function AccessRow({ kind, access, revocable }: Props): ReactNode {
   const format = useFormat();
   const revocation = useRevocation(kind);
   const [asked, setAsked] = useState(false);
-  const { id, current } = access;
-  const name = access.name || t('security.unnamed');
+  const { id, name, current } = access;
   const revoke = t(`security.${kind}.revoke`);
   return (
     <>
