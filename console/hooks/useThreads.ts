@@ -41,7 +41,7 @@ export function useQueues(): Queues {
 }
 
 function stateOf(line: ThreadSummary | undefined): string {
-  return line ? `${line.status} ${line.preview}` : 'in no queue';
+  return line ? `${line.status} ${line.messageCount}` : 'in no queue';
 }
 
 /** Each read is logged, so a thread is read again only when its line in the queues changes. */

@@ -1,10 +1,11 @@
 import type { SignedIn } from '@galet/contract/api';
+import { TERMS } from '@galet/contract/terms';
 import { isRefusedWith } from '../../src/api/ApiClient';
 import { beginSession, expireSession } from '../../src/store/sessionThunks';
 import { selectLanguage } from '../../src/store/slices/settings';
 import type { AppThunk } from '../../src/store/types';
 
-const IDLE_MS = 30 * 60_000;
+const IDLE_MS = TERMS.staffIdleMinutes * 60_000;
 
 export function beginStaffSession(
   signedIn: Pick<SignedIn, 'token' | 'userId'>,

@@ -3,6 +3,7 @@ import Hand from 'lucide-react-native/icons/hand';
 import { useEffect, type ReactNode } from 'react';
 import type { ThreadSummary } from '@galet/contract/api';
 import { CommandButton } from '../../../src/components/common/CommandButton';
+import { FreshnessBanner } from '../../../src/components/common/FreshnessBanner';
 import { RemoteStandIn } from '../../../src/components/common/RemoteView';
 import { whenDone } from '../../../src/hooks/useCommand';
 import { useSession } from '../../../src/hooks/useSession';
@@ -74,6 +75,7 @@ export function ThreadPane({ line, queues, onClosed }: Props): ReactNode {
         </>
       }
     >
+      {!claim.offline && <FreshnessBanner remote={thread} />}
       {thread.data ? (
         <ThreadChat
           thread={thread.data}
