@@ -10,12 +10,15 @@ import { dayOf } from '../time/paris';
 import type { Asker } from './answers/answer';
 import { CHIPS } from './chips';
 import type { Classifier } from './classifier/classifier';
-import { offersSupport, understand } from './dialogue/understand';
+import { offersSupport } from './dialogue/turn';
+import { understand } from './dialogue/understand';
 import { hasLapsed, latestFrom, saveMessage } from './history';
 import { rejectProposal } from './proposals';
 import { SHORTCUT_LABELS } from './shortcuts';
 import type { MessageRow } from './tables';
 import { wordMove, type Reply } from './wording';
+
+const UNSETTLED: MessageRow['actionStatus'][] = ['none', 'proposed'];
 
 interface Incoming {
   customerId: string;
@@ -90,7 +93,7 @@ export async function converse(
     latestFrom(tx, customerId, 'assistant', 1).forUpdate(),
   ]);
   const memory =
-    last && last.actionStatus !== 'confirmed' && !hasLapsed(last, tx.now)
+    last && UNSETTLED.includes(last.actionStatus) && !hasLapsed(last, tx.now)
       ? last.memory
       : null;
   const asker = await askerOf(tx, incoming);

@@ -5,7 +5,7 @@ import type {
   ProposedAction,
   Shortcut,
 } from '@galet/contract/api';
-import type { Memory } from './dialogue/understand';
+import type { Memory } from './dialogue/turn';
 import type { Topic } from './topics';
 
 export interface AssistantTables {

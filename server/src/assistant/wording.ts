@@ -1,11 +1,11 @@
+import type { ProposedAction } from '@galet/contract/api';
+import type { Prompt } from '../auth/confirmation';
 import type { Tx } from '../bank';
 import { Refusal } from '../http/Refusal';
-import type { Prompt } from '../auth/confirmation';
-import type { ProposedAction } from '@galet/contract/api';
 import { checkAction, SCREENS } from './actions';
 import { ANSWERS } from './answers';
 import type { Answer, Asker } from './answers/answer';
-import type { Move } from './dialogue/understand';
+import type { Move } from './dialogue/turn';
 import type { Step } from './errands/errand';
 
 export interface Reply extends Answer {

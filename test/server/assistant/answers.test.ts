@@ -48,6 +48,11 @@ describe('answers', () => {
       '€9,000.00 at Jeweller, on 9 April. Your available balance',
       'receive',
     ],
+    [
+      'how much did I earn and spend in March',
+      'You received €2,000.00',
+      'coach',
+    ],
     ['what is coming', '20 April, Zoé Durand: €700.00', 'upcoming'],
     ['what are my limits', '€1,500 over 30 days, €1,278 left', 'limits'],
     [

@@ -2,10 +2,8 @@ import { readFileSync } from 'node:fs';
 import type { ProposedAction } from '@galet/contract/api';
 import type { Language } from '@galet/contract/language';
 import type { Classifier } from '@galet/server/assistant/classifier/classifier';
-import {
-  understand,
-  type Turn,
-} from '@galet/server/assistant/dialogue/understand';
+import type { Turn } from '@galet/server/assistant/dialogue/turn';
+import { understand } from '@galet/server/assistant/dialogue/understand';
 import type { Situation } from '@galet/server/assistant/errands/errand';
 
 /** A Wednesday. */

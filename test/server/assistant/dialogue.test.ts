@@ -5,10 +5,8 @@ import { formatDecimal, formatMoney } from '@galet/contract/format';
 import { LANGUAGES } from '@galet/contract/language';
 import { CHIPS } from '@galet/server/assistant/chips';
 import { cachedClassifier } from '@galet/server/assistant/classifier/build';
-import {
-  offersSupport,
-  understand,
-} from '@galet/server/assistant/dialogue/understand';
+import { offersSupport } from '@galet/server/assistant/dialogue/turn';
+import { understand } from '@galet/server/assistant/dialogue/understand';
 import {
   converse,
   outcomeOf,

@@ -22,6 +22,8 @@ const COMPARING = anyOf(
   'than, compare*, vs, versus, (?:plus|moins) qu[e]?, par rapport',
 );
 
+const EARNING = anyOf('earn*, income, gagne*, revenus?, rentrees');
+
 function during({ from, to }: Period): Words {
   const month = monthOf(from);
   if (from === to) {
@@ -91,6 +93,18 @@ async function transactions(asked: Asked): Promise<Answer> {
   };
 }
 
+async function income(asked: Asked, period: Period): Promise<Words> {
+  const credits = await spendingOf(asked, { period }, ['income']);
+  const [received, when] = [
+    money(sumOf(credits, ({ spentCents }) => -spentCents)),
+    during(period),
+  ];
+  return {
+    en: `You received ${received.en} ${when.en}.`,
+    fr: `Vous avez reçu ${received.fr} ${when.fr}.`,
+  };
+}
+
 async function spending(asked: Asked): Promise<Answer> {
   const { focus, today, phrase } = asked;
   const thisMonth = wholeMonth(monthOf(today));
@@ -114,6 +128,7 @@ async function spending(asked: Asked): Promise<Answer> {
   const largest = what.en ? [] : categories.slice(0, 3);
   return {
     lines: [
+      EARNING.test(phrase) && (await income(asked, period)),
       total(categories, period),
       ...largest.map(({ category, spentCents }) =>
         bullet(CATEGORY_NAMES[category], money(spentCents)),

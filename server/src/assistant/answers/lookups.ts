@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { CategorySpend, Transaction, Transfer } from '@galet/contract/api';
-import { SPENDING_CATEGORIES } from '@galet/contract/categories';
+import { SPENDING_CATEGORIES, type Category } from '@galet/contract/categories';
 import type { TransactionRow } from '../../ledger/tables';
 import { inEach, type Words } from '../../text/words';
 import { addDays } from '../../time/days';
@@ -49,11 +49,12 @@ export async function findTransactions(
 export async function spendingOf(
   asked: Asked,
   focus: Focus & { period: Period },
+  categories: readonly Category[] = SPENDING_CATEGORIES,
 ): Promise<CategorySpend[]> {
   const { rows } = await sql<CategorySpend>`
     select category, -sum(amount_cents + case when amount_cents < 0 then -fee_cents else fee_cents end) as spent_cents
     from transactions
-    where ${matching(asked, focus)} and status <> 'failed' and category = any(${SPENDING_CATEGORIES})
+    where ${matching(asked, focus)} and status <> 'failed' and category = any(${categories})
     group by category order by spent_cents desc`.execute(asked.reader.db);
   return rows;
 }

@@ -66,8 +66,8 @@ export const payingAnswers: Answers<
       return {
         lines: [
           {
-            en: `Galet has declined no payment or withdrawal of yours in the last ${RECENT_DAYS} days, so the refusal came from the terminal, the machine or the site. Check the details you typed, or try another.`,
-            fr: `Galet ne vous a refusé aucun paiement ni retrait depuis ${RECENT_DAYS} jours : le refus vient du terminal, du distributeur ou du site. Vérifiez les données saisies, ou essayez ailleurs.`,
+            en: `Galet has declined no payment or withdrawal of yours in the last ${RECENT_DAYS} days, so the refusal most likely came from the terminal, the machine or the site. Check the details you typed, or try another.`,
+            fr: `Galet ne vous a refusé aucun paiement ni retrait depuis ${RECENT_DAYS} jours : le refus vient sans doute du terminal, du distributeur ou du site. Vérifiez les données saisies, ou essayez ailleurs.`,
           },
           ...cardStates(asked.cards),
         ],

@@ -53,7 +53,7 @@ export function termReader(synonyms: Synonyms): (text: string) => Terms {
       wordPairs: new Set(
         words.map((word, index) => `${words[index - 1] ?? '^'} ${word}`),
       ),
-      grams: new Set(words.flatMap(characterGrams)),
+      grams: new Set([...new Set(words)].flatMap(characterGrams)),
       meanings: new Set(meanings),
       meaningPairs: new Set(
         meanings.flatMap((meaning, index) =>

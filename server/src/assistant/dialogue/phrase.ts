@@ -2,7 +2,7 @@ import type { Language } from '@galet/contract/language';
 import { MONTH } from '../slots/calendar';
 import { inFigures } from '../slots/numberWords';
 import { isOneEditAway } from '../slots/payees';
-import { anyOf, sole, spelledOut } from '../text';
+import { anyOf, spelledOut } from '../text';
 
 /** The words that decide an action, and are long enough to be told from their neighbours. */
 const KEYWORDS =
@@ -11,6 +11,7 @@ const KEYWORDS =
   insurance assistance activate deactivate enable disable upgrade downgrade
   middle basic tomorrow monthly weekly every month monday tuesday wednesday
   thursday friday saturday sunday january february twenty thirty forty fifty
+  sixty seventy eighty ninety trente quatre mille
   hundred thousand euros please envoie virement bloque debloque carte virtuelle
   physique commande plafond paiement retrait augmente baisse epargne livret
   assurance arrondi active desactive formule demain semaine prochain mercredi
@@ -19,7 +20,8 @@ const KEYWORDS =
 /** Real words that are one letter from a keyword. */
 const NOT_TYPOS =
   anyOf(`sent, spend, s[ae][ne]d, withdrew, older, basis, ever, black,
-  car[else], car[nr]e, fifth, fort[eh]?, thirsty, mouth, mont[ey]?, envoye, livre[rsz]?,
+  car[else], car[nr]e, fifth, sixth, seventh, eighth?, ninth, mi(?:le|ll), t[er]nte, quart?e,
+  fort[eh]?, thirsty, mouth, mont[ey]?, envoye, livre[rsz]?,
   activite, saving`);
 
 const TOKEN = /[a-z]+|(?:(?<=^| )-|(?<=^| )[.,])?\d+(?:[.,/-]\d+)*/g;
@@ -34,13 +36,12 @@ function respelled(word: string): string {
   ) {
     return word;
   }
-  return (
-    sole(
-      KEYWORDS.filter(
-        keyword => keyword[0] === word[0] && isOneEditAway(word, keyword),
-      ),
-    ) ?? word
+  const near = KEYWORDS.filter(
+    keyword => keyword[0] === word[0] && isOneEditAway(word, keyword),
   );
+  // "Card" or "carte", it is the same word; "forty" or "fifty" is not.
+  const stems = new Set(near.map(keyword => keyword.slice(0, 2)));
+  return (stems.size === 1 && near[0]) || word;
 }
 
 /** "1 500" is one figure. "Le 5 200" may be a day and a sum, so it is made unreadable. */
@@ -73,6 +74,9 @@ export function phraseOf(
     .join(' ')
     .replace(/\b(?:euros?|balles?)\b|(?<=\d )e\b/g, 'eur')
     .replace(/\bcts?\b/g, 'centimes')
-    .replace(/\b(?:as soon as|des que|le plus vite) possible\b/g, 'asap');
+    .replace(
+      /\b(?:as soon as|des que|le plus vite) possible\b|\bau plus vite\b/g,
+      'asap',
+    );
   return inFigures(words, language);
 }

@@ -37,8 +37,9 @@ const TIME_AS_CONTEXT = anyOf(
   (?:stolen|lost|volee?|perdue?)(?: [a-z]+){0,3} ${WEEKDAY}`,
 );
 
+const REASON = /\b(?:for|pour)(?: [a-z]+){1,3}$/;
 const STATING = anyOf(
-  'is, est, said, dit, earlier, ^[a-z]+(?:ed|ing), ^(?:got|have|owe|recu)',
+  'is, est, said, dit, earlier, ^[a-z]+(?:ed|ing), ^(?:got|lent|spent|have|owe|recu)',
 );
 
 /** Adds what a phrase says to a draft. `unknown` holds the words that are left unexplained. */
@@ -71,6 +72,23 @@ export function isPutOff(
   );
 }
 
+/** "50 to Marie" needs no verb, and "zap 50 to Marie" may have any, unless it is on another topic. */
+function isTerse(
+  { topics: [own], verbs }: Errand,
+  text: string,
+  unknown: string[],
+  topic = own,
+): boolean {
+  const reason = REASON.exec(text)?.[0].split(' ');
+  const odd = unknown.filter(word => !reason?.includes(word));
+  const opensWithAVerb = topic === own && text.startsWith(`${sole(odd)} `);
+  return (
+    (odd.length === 0 || opensWithAVerb) &&
+    !verbs.test(text) &&
+    !STATING.test(text)
+  );
+}
+
 /** The actions that a phrase names, whatever its mood: those it names plainly, else its topic's. */
 export function draftsIn(
   phrase: string,
@@ -85,14 +103,8 @@ export function draftsIn(
     }
     const { draft, unknown } = amend({ type, slots: {} }, text, situation);
     const asked = isCalledFor(errand.verbs, text);
-    // "50 to Marie" needs no verb, and on its topic "zap 50 to Marie" may have any.
-    const guessesVerb =
-      topic === errand.topics[0] && text.startsWith(`${sole(unknown)} `);
     const terse =
-      (unknown.length === 0 || guessesVerb) &&
-      draft.slots.amount !== undefined &&
-      !errand.verbs.test(text) &&
-      !STATING.test(text);
+      draft.slots.amount !== undefined && isTerse(errand, text, unknown, topic);
     const plain = (asked || terse) && errand.isPlain(text, draft.slots);
     return plain || (asked && topic && errand.topics.includes(topic))
       ? [{ draft, plain }]

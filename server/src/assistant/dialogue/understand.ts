@@ -1,8 +1,14 @@
 import type { Classifier, Guess } from '../classifier/classifier';
-import type { Situation, Step } from '../errands/errand';
-import { readFocus, type Focus } from '../slots/focus';
-import { nameWords } from '../slots/payees';
-import { NEEDS_A_PERSON, type Subject, type Topic } from '../topics';
+import type { Situation } from '../errands/errand';
+import { nameWords, readPayee } from '../slots/payees';
+import type { Subject, Topic } from '../topics';
+import {
+  answer,
+  answerOrGuess,
+  ANSWERS_FROM,
+  likelyTopic,
+  SURE_FROM,
+} from './confidence';
 import {
   callsOff,
   chosen,
@@ -14,12 +20,8 @@ import {
 import { moodOf } from './mood';
 import { phraseOf } from './phrase';
 import { draftsIn, ERRANDS, isPutOff, type Draft } from './requests';
+import type { Memory, Turn } from './turn';
 
-/** Classifier scores. Between the first two the answer comes with other guesses and Support. */
-const SURE_FROM = -0.3;
-const ANSWERS_FROM = -0.65;
-const GUESSES_FROM = -0.85;
-const MOST_GUESSES = 3;
 const SHORT_ANSWER_WORDS = 3;
 /** In characters. A longer message tells a story: it is answered, but no action is picked out of it. */
 const LONGEST_REQUEST = 500;
@@ -31,41 +33,6 @@ const WARM_UP = [
   'raise my cash limit by 5',
   'what did I spend at Zed',
 ];
-
-/** What one reply leaves for the next message to build on. */
-export type Memory =
-  Pending | { topic: 'spending' | 'transactions'; focus: Focus };
-
-export type Move =
-  | {
-      kind: 'answer';
-      topic: Subject;
-      phrase: string;
-      focus: Focus;
-      guesses: Subject[] | null;
-    }
-  | { kind: 'step'; topic: Subject; step: Step; repeated?: true }
-  | { kind: 'called_off' | 'put_off' | 'one_at_a_time'; topic: Subject }
-  | { kind: 'unsure'; topic: null; guesses: Subject[] }
-  | { kind: 'lost'; topic: null };
-
-export interface Turn {
-  move: Move;
-  memory?: Memory;
-  /** The last card, if it is still open, no longer stands. */
-  withdraws?: boolean;
-}
-
-export function offersSupport(move: Move): boolean {
-  switch (move.kind) {
-    case 'answer':
-      return move.guesses !== null || NEEDS_A_PERSON.includes(move.topic);
-    case 'step':
-      return move.repeated === true;
-    default:
-      return move.topic === null;
-  }
-}
 
 function advance(
   draft: Draft,
@@ -88,41 +55,6 @@ function topicOf({ type }: Draft, about?: Topic): Subject {
   return topics.find(topic => topic === about) ?? topics[0];
 }
 
-function answer(
-  topic: Subject,
-  phrase: string,
-  focus: Focus,
-  guesses: Subject[] | null = null,
-): Turn {
-  return {
-    move: { kind: 'answer', topic, phrase, focus, guesses },
-    memory:
-      topic === 'spending' || topic === 'transactions'
-        ? { topic, focus }
-        : undefined,
-  };
-}
-
-function likelyTopic([best]: Guess[], from: number): Subject | undefined {
-  return best && best.score >= from && best.topic !== 'out_of_scope'
-    ? best.topic
-    : undefined;
-}
-
-function answerOrGuess(ranking: Guess[], phrase: string, today: string): Turn {
-  const topic = likelyTopic(ranking, ANSWERS_FROM);
-  const guesses = ranking
-    .slice(0, MOST_GUESSES)
-    .flatMap(guess => likelyTopic([guess], GUESSES_FROM) ?? []);
-  if (topic) {
-    const others = likelyTopic(ranking, SURE_FROM) ? null : guesses.slice(1);
-    return answer(topic, phrase, readFocus(phrase, today).focus, others);
-  }
-  return likelyTopic(ranking, GUESSES_FROM)
-    ? { move: { kind: 'unsure', topic: null, guesses } }
-    : { move: { kind: 'lost', topic: null } };
-}
-
 interface Heard {
   typed: string;
   phrase: string;
@@ -136,7 +68,9 @@ function open(
   situation: Situation,
 ): Turn {
   const [draft, another] = drafts;
-  const mood = moodOf(phrase, typed);
+  // A name says nothing of the mood, even N'Diaye.
+  const { payee, rest } = readPayee(phrase, situation.payees);
+  const mood = moodOf(payee?.sure ? rest : phrase, typed);
   if (draft && mood === 'request') {
     const topic = topicOf(draft, ranking[0]?.topic);
     if (another) {
@@ -193,7 +127,11 @@ export function understand(
   memory?: Memory,
 ): Turn {
   const names = new Set(situation.payees.flatMap(nameWords).flat());
-  const phrase = phraseOf(typed, situation.language, names);
+  const phrase = phraseOf(
+    typed.slice(0, LONGEST_REQUEST),
+    situation.language,
+    names,
+  );
   const ranking = classifier.rank(typed);
   if (Math.max(typed.length, phrase.length) > LONGEST_REQUEST) {
     return answerOrGuess(ranking, phrase, situation.today);
@@ -204,7 +142,6 @@ export function understand(
       return answer(memory.topic, phrase, focus);
     }
   }
-
   const heard = {
     typed,
     phrase,

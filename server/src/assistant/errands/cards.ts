@@ -1,5 +1,5 @@
 import type { Words } from '../../text/words';
-import { anyOf, either, without } from '../text';
+import { anyOf, either } from '../text';
 import type { Errand, KnownCard } from './errand';
 import { CARD, CARD_KINDS, isNamed, pickCard, readCard } from './whichCard';
 
@@ -14,7 +14,7 @@ const SOMETHING_ELSE = `pin, code, contactless, online, abroad, sans contact, en
   direct debits?, prelevements?, notifications?, (?:apple|google) pay, card payment`;
 
 const BLOCKING =
-  either(`block, freeze, lock, suspend, pause, disable, deactivate, kill,
+  either(`block, freeze, lock, suspend, pause, disable, deactivate, kill, halt, bar(?= my), neutralise[rz]?, etein(?:s|dre|ez),
   mind (?:blocking|freezing|locking), (?:turn|switch|shut) ${FEW_WORDS}off, shut (?:down(?= ${THE_CARD})|${THE_CARD} down),
   (?:put|place) a (?:hold|stop),
   (?:put|place) ${FEW_WORDS}hold, (?:want|needs?|like|get|^have|make sure) (?!to keep)${FEW_WORDS}(?:blocked|frozen|locked)(?! card),
@@ -30,7 +30,7 @@ const UNBLOCKING =
   (?:enleve|leve|retire|annule|supprime)[rz]? l[ea] (?:blocage|suspension|gel|pause)`);
 const ORDERING =
   either(`(?<!my |card |the )order, request, send, mail, ship, post, get, issue, want, need,
-  like, love, apply for, parvenir, expedie[rz]?, (?:lance|passe)[rz]? (?:la |une )?commande de?, place an order for, (?<!ma |la )commande[rz]?, envoie, envoye[rz], veux, voudrais, aimerais,
+  like, love, (?<=you )have, apply for, parvenir, livre[rz], commandiez, envoyiez, prends, prendre, souhaiterais, desire, expedie[rz]?, (?:lance|passe)[rz]? (?:la |une )?commande de?, place an order for, (?<!ma |la )commande[rz]?, envoie, envoye[rz], veux, voudrais, aimerais,
   souhaite, faut, faudrait, besoin d, recevoir, obtenir, avoir, demande[rz]?`);
 
 function switching(

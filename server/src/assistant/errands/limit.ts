@@ -6,6 +6,7 @@ import {
 import { LIMIT_NAMES } from '../../cards/controls';
 import { en, fr } from '../../text/words';
 import { readAmount } from '../slots/amounts';
+import { onlyFillers } from '../slots/fillers';
 import { anyOf, keysFound, oneOf, sole, without } from '../text';
 import {
   askAmount,
@@ -22,10 +23,12 @@ export const LIMIT_WORDS: Record<LimitKind, RegExp> = {
     'pay, payments?, spend*, purchases?, paiements?, payer, achats?, depenses?',
   ),
   withdrawal: anyOf(
-    'withdraw*, cash, atm, retraits?, retirer, especes, liquide, distributeurs?, dab',
+    'withdraw*, take out, cash, atm, retraits?, retirer, especes, liquide, distributeurs?, dab',
   ),
 };
-const LIMIT = anyOf('limits?, restrict, ceiling, cap, plafonds?, limites?');
+const LIMIT = anyOf(
+  'limits?, restrict, up to, jusqu a, ceiling, cap, plafonds?, limites?',
+);
 const CARD_LIMIT = anyOf(
   'card (?:s )?limit, monthly, mensuel, (?:plafond|limite) (?:de )?(?:ma |la )?(?:carte|cb)',
 );
@@ -34,14 +37,14 @@ const WINDOW = anyOf(
 );
 
 const WAYS = {
-  up: anyOf(`raise, increase, bump, push, extend, boost, lift, (?<!set )up, add, higher, more,
+  up: anyOf(`raise, increase, bump, push, hike, expand, (?:re)?hausse[rz]?, eleve[rz]?, gonfle[rz]?, pousse[rz]?, ^augmentation, extend, boost, lift, (?<!set )up, add, higher, more,
     augmente[rz]?, (?:re)?monte[rz]?, releve[rz]?, r?ajoute[rz]?, de plus`),
-  down: anyOf(`lower, reduce, decrease, cut, drop, down, less, off, a?baisse[rz]?,
+  down: anyOf(`lower, reduce, shrink, trim, ^diminution, ^reduction, decrease, cut, drop, down, less, off, a?baisse[rz]?,
     redui(?:s|t|re|sez), diminue[rz]?, descend(?:s|re|ez)?, enleve[rz]?, de moins`),
 };
 const SETTING =
-  anyOf(`set, change, make, put, adjust, restrict, update, bring, move, max out, ^(?:limit|cap|limite[rz]?),
-  (?:want|like|need) (?:a|my)(?= .*\\d), (?:veux|voudrais|aimerais) une?(?= .*\\d), be able to, pouvoir,
+  anyOf(`set, change, make, put, adjust, modify, edit, alter, amend, reset, remet(?:s|tre|tez), repasse[rz]?, restrein*, restrict, update, bring, move, max out, ^(?:limit|cap|limite[rz]?),
+  (?:want|like|need) (?:a|my)(?= .*\\d), (?:veux|voudrais|aimerais) une?(?= .*\\d), be able to, let me(?= (?:withdraw|spend|take out) up to), autorise[rz]? moi, pouvoir,
   met(?:s|tre|tez)?, passe[rz]?, fixe[rz]?, change[rz], modifie[rz]?, regle[rz]?, porte[rz]?,
   ramene[rz]?, defini[rs], ajuste[rz]?, plafonne[rz]?, limiter`);
 const CEILING = anyOf('(?:to|au) (?:the )?max(?:imum)?, max out');
@@ -68,7 +71,7 @@ const WHICH_LIMIT: Question = {
 };
 
 /** "To 500" or "by 500"? "Raise it 500" says neither, and so is `unclear`. */
-function changeOf(text: string): Slots['change'] | 'unclear' {
+function changeOf(text: string, rest: string): Slots['change'] | 'unclear' {
   const ways = keysFound(WAYS, text);
   if (BY_A_VALUE.test(text) && (ways.length > 0 || /\bby\b/.test(text))) {
     return sole(ways) ?? 'unclear';
@@ -76,7 +79,7 @@ function changeOf(text: string): Slots['change'] | 'unclear' {
   if (TO_A_VALUE.test(text)) {
     return 'to';
   }
-  return ways.length > 0 ? 'unclear' : undefined;
+  return ways.length > 0 || !onlyFillers(rest) ? 'unclear' : undefined;
 }
 
 /** No withdrawal limit can be that high, so the sum can only be for payments. */
@@ -118,7 +121,7 @@ export const setLimit: Errand = {
         change: CEILING.test(text) ? 'ceiling' : undefined,
       };
     }
-    const change = changeOf(text);
+    const change = changeOf(text, rest);
     // A doubtful amount is asked for again as the new limit itself.
     return change === 'unclear' || typeof amount !== 'number'
       ? {

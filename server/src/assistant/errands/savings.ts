@@ -19,26 +19,32 @@ const TO = `(?:to|(?<!dip )into|vers) ${MINE}`;
 const ON = `(?:in|on|onto|sur|dans|au|a|en) ${MINE}`;
 
 const VERBS = {
-  in: anyOf(`save, stash, deposit, add, feed, top up, aside, away, epargne[rz]?,
+  in: anyOf(`save, stash, ^bank, credit, fund, invest, credite[rz]?, recharge[rz]?, investis, deposit, add, feed, top up, aside, away, epargne[rz]?,
     economise[rz]?, de cote, ajoute[rz]?, alimente[rz]?, approvisionne[rz]?, rajoute[rz]?, depose[rz]?, place[rz]?`),
-  out: anyOf(`withdraw, take, pull, dip, empty, bring, get, retire[rz]?, sors,
+  out: anyOf(`withdraw, take, draw, release, retrieve, recover, remove, grab, tire[rz]?, debite[rz]?, pique[rz]?, pull, dip, empty, retire[rz]?, sors,
     sort(?:ir|ez)?, recupere[rz]?, (?:re)?pren(?:ds?|dre|ez), pioche[rz]?,
     rapatrie[rz]?, vide[rz]?, enleve[rz]?, preleve[rz]?, puise[rz]?, debloque[rz]?,
     retrait, withdrawal`),
 };
 const MOVING =
-  anyOf(`move, put, pay, transfer, send, shift, pop, stick, chuck, throw, park, give, need, want,
+  anyOf(`move, put, pay, transfer, send, shift, pop, stick, chuck, throw, park, tuck,
   (?:re)?met(?:s|tre|tez)?, vire[rz]?, virement, transfere[rz]?, verse[rz]?, passe[rz]?,
-  envoie, envoye[rz], bascule[rz]?, deplace[rz]?, besoin`);
+  envoie, envoye[rz], bascule[rz]?, deplace[rz]?, colle[rz]?, bouge[rz]?, renvoie, ramene[rz]?, range[rz]?, balance(?= \\d), versement, transfert`);
+const NEEDING = anyOf('give, get, bring, need, want, besoin, faut, faudrait');
 
 /** The surest sign first: "take 50 from my account" saves, and "prends 50 sur mon livret" does not. */
 const SIGNS = [
   {
-    in: anyOf(`${TO}savings, ${FROM}current, current .{0,30}${ON}savings`),
+    in: anyOf(
+      `${TO}savings, (?:for|pour) ${MINE}savings, ${FROM}current, current .{0,30}${ON}savings`,
+    ),
     out: anyOf(`${FROM}savings, ${TO}current`),
   },
   VERBS,
-  { in: anyOf(`${ON}savings`), out: anyOf(`${ON}current`) },
+  {
+    in: anyOf(`(?:${MOVING.source}|^eur|^\\d).*${ON}savings`),
+    out: anyOf(`${ON}current`),
+  },
 ];
 
 const WHICH_WAY: Question = {
@@ -69,9 +75,10 @@ function directionOf(text: string): Slots['direction'] {
 
 export const moveSavings: Errand = {
   topics: ['move_savings'],
-  verbs: oneOf(VERBS.in, VERBS.out, MOVING),
+  verbs: oneOf(VERBS.in, VERBS.out, MOVING, NEEDING),
   unless:
-    anyOf(`goal, target, objectif, automati*, cancel*, stop, annul*, arret*,
+    anyOf(`savings?(?: account)?(?: up| down)? to (?:eur )?\\d+, (?:livret|epargne) a \\d+,
+ goal, target, objectif, automati*, cancel*, stop, annul*, arret*,
     interest, interets?, (?:his|her|their|s) savings, (?:son|leur) (?:livret|epargne)`),
   isPlain: (phrase, { amount }) =>
     amount !== undefined &&

@@ -19,9 +19,9 @@ const OPTIONS: Record<OptionCode, RegExp> = {
 export const NO_LONGER_WANTED = `(?:no longer (?:want|need)|do not (?:want|need)(?=.{0,40} any ?(?:more|longer))|(?:ne )?veux plus)(?=.{0,16} (?:insurance|assurance|assistance|round|arrondi))`;
 const SWITCHES = {
   on: anyOf(`(?:turn|switch|put) (?:[a-z]+ ){0,4}on, on$, (?:re)?activate, enable, add, start, ^round up my, subscribe,
-    sign (?:me )?up, opt (?:me )?in(?:to)?, take out, (?:re)?active[rz]?, r?ajoute[rz]?, souscri*, allume[rz]?, inscri*, ^activation`),
+    sign (?:me )?up, opt (?:me )?in(?:to)?, take out, (?:re)?active[rz]?, r?ajoute[rz]?, souscri*, allume[rz]?, lance[rz]?, demarre[rz]?, enclenche[rz]?, abonne[rz]?, adhere[rz]?, enroll?, set up, join, inscri*, ^activation`),
   off: anyOf(`off, deactivate, disable, remove, stop, cancel, drop, end, unsubscribe, get rid of, ${NO_LONGER_WANTED},
-    opt (?:me )?out, desactive[rz]?, ^desactivation, ^resiliation, resilie[rz]?, arrete[rz]?, enleve[rz]?, coupe[rz]?,
+    opt (?:me )?out, desactive[rz]?, desinscri*, desabonne[rz]?, etein*, suspend*, mets? fin, mettre fin, pause, terminate, delete, ditch, quit, ^desactivation, ^resiliation, resilie[rz]?, arrete[rz]?, enleve[rz]?, coupe[rz]?,
     supprime[rz]?, annule[rz]?, retire[rz]?, stoppe[rz]?`),
 };
 const AN_OPTION = oneOf(...Object.values(OPTIONS)).source;
@@ -95,7 +95,7 @@ const PLANS: Record<PlanCode, RegExp> = {
   ),
   middle: anyOf('middle, mid, medium, intermediaire, milieu'),
   top: anyOf(
-    'top(?! (?:it |me |my [a-z]+ )?ups?\\b| off| merci), premium, highest, haut de gamme',
+    'top(?! (?:it |me |my [a-z]+ )?ups?\\b| off\\b| merci), premium, highest, haut de gamme',
   ),
 };
 const A_PLAN = `(?:${oneOf(...Object.values(PLANS)).source})`;
@@ -110,7 +110,7 @@ const CHANGING =
   anyOf(`upgrade, downgrade, switch, change, move, go, put, bump, drop, take, subscribe,
   sign (?:me )?up, (?:want|like|(?:get|give) me|veux|voudrais|aimerais)(?= ${THE_PLAN}| a cheaper),
   (?:re)?passe[rz]?, change[rz], bascule[rz]?, retrograde[rz]?, monte[rz]?, (?:re)?descend*,
-  reven(?:ir|ez), reviens, (?:re)?met(?:s|tre|tez), prends, prendre, choisis, opte[rz]?, migre[rz]?, make me,
+  reven(?:ir|ez), reviens, evoluer, get me, (?:sur|de)classe[rz]?, choisir, choose, pick, migrate, swap, revert, return, retourne[rz]?, (?:re)?met(?:s|tre|tez), prends, prendre, choisis, opte[rz]?, migre[rz]?, make me,
   ^${THE_PLAN}(?: plan)?(?= (?:please|pls|svp|stp)$), souscri*`);
 const TO_A_PLAN = anyOf(
   `(?:to|on|for|pour|en|a|au|sur|vers) ${THE_PLAN}(?! of)`,

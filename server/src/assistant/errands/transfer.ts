@@ -1,6 +1,7 @@
 import { inEach } from '../../text/words';
 import { addDays } from '../../time/days';
 import { readAmount } from '../slots/amounts';
+import { MONTH } from '../slots/calendar';
 import {
   readPayee,
   SENDING,
@@ -15,6 +16,11 @@ const MOST_CHOICES = 6;
 const STANDING = anyOf(
   'standing order, recurring, regular*, permanent, recurrent, regulier*',
 );
+
+/** "For Friday's dinner", "le resto de samedi": the date that was read may be the reason's. */
+const DATED_REASON =
+  anyOf(`last _, _ dernier, _ s (?!il|te)[a-z]+, for _ (?!to|please|pls|thanks?)[a-z]+$,
+  (?:for|pour) (?:[a-z]+ ){1,3}(?:de|of) _`);
 
 const WHEN: Question = {
   ask: {
@@ -89,7 +95,7 @@ export const transfer: Errand = {
   verbs: SENDING,
   unless:
     anyOf(`(?:send|pay|give|transfer|wire|refund|reimburse|owe)s? (?:me|us),
-    to me, from (?!my|the|this|current|checking|savings|now|next|tomorrow|\\d|[a-z]+day)[a-z]+(?! \\d\\d? th), ask, charge, borrow, take, emprunte*, prends, request, receive, collect, cancel*, stop, skip, undo,
+    to me, from (?!my|the|this|current|checking|savings|now|next|tomorrow|\\d|eur|[a-z]+day|${MONTH}\\b)[a-z]+, ask, charge, borrow, take, emprunte*, prends, request, receive, collect, cancel*, stop, skip, undo,
     delete, remove, recall, reverse, failed, refused, declined, pending, status, receipt, show, find, list, check, yesterday(?! s),
     ago, (?:my|that|last) (?:transfer|standing order),
     (?:me|m|nous) (?:envo*|vire*|verse*|rembourse*|paie|paye*|doit|donne*|fait),
@@ -116,7 +122,7 @@ export const transfer: Errand = {
     return {
       amount,
       payee,
-      day: mentionsTime(unnamed) ? UNCLEAR : day,
+      day: mentionsTime(unnamed) || DATED_REASON.test(undated) ? UNCLEAR : day,
       recurrence,
       standing: STANDING.test(phrase) || undefined,
       rest,

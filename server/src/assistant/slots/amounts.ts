@@ -25,7 +25,11 @@ const ARITHMETIC = anyOf(`half, quarter, third, double, twice, triple, times,
   percent, each, apiece, split, plus, minus, more, less, couple, few, several,
   dozen, millions?, billions?, hundreds, thousands, moitie, demie?, quart, tiers,
   fois, pourcents?, chacune?, moins, quelques, [a-z]{3,}(?<!proch|sem|cert)aines?(?= d),
-  milliers?, milliards?, x`);
+  milliers?, milliards?, x, everything, except, keep, the rest, sauf, le reste, garde`);
+
+/** "On 15" may be a day, "1m" a million, "50c" small change. */
+const SUSPECT =
+  /\b(?:(?:on|at|the|le) (?:[12]?\d|3[01])(?![\d.,]| eur)|\d+ (?:m|c(?! est))|(?<![.,]|eur )0\d+)\b/;
 
 function centsOf(
   match: RegExpExecArray,
@@ -73,7 +77,7 @@ export function readAmount(
       rest: text.replace(OTHER_CURRENCY, TAKEN).replace(AMOUNT, TAKEN),
     };
   }
-  if (sums.has(undefined) || ARITHMETIC.test(rest)) {
+  if (sums.has(undefined) || SUSPECT.test(text) || ARITHMETIC.test(rest)) {
     return { amount: 'unclear', rest: rest.replace(ARITHMETIC, TAKEN) };
   }
   return { amount: sole([...sums]) ?? 'several', rest };

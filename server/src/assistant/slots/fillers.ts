@@ -9,14 +9,14 @@ const FILLER = anyOf(`${TAKEN}, i, m, d, ll, s, you, u, me, my, it, its, that,
   wait, actually, rather, instead, just, only, then, so, and, well, um, uh, mean,
   meant, said, say, change, set, put, some, money, amount, account, her, him,
   them, quick, quickly, real, cheers, lol, kindly, because, cos, as, since, sum,
-   aside, away, bank, payment, new, sepa, via, across, start, mind, sending, paying, transferring, standing, order, recurring, again, now, also, eur, je, j, tu, vous,
+   aside, away, bank, payment, new, sepa, via, across, ya, start, mind, sending, paying, transferring, standing, order, recurring, again, now, eur, je, j, tu, vous,
   moi, mon, ma, mes, le, la, les, l, un, une, de, du, des, au, aux, pour, vers,
   sur, dans, depuis, en, par, c, ce, ca, est, cela, celle, celui, que, qu, il,
   te, plait, stp, svp, merci, bonjour, salut, oui, ouais, non, nan, pardon,
   plutot, finalement, fait, fais, faites, faire, mets, met, mettez, mettre,
   veux, voudrais, voulais, aimerais, souhaite, peux, pouvez, dire, dit, attends,
   alors, donc, et, euh, bon, ben, juste, seulement, place, argent, sous, somme,
-  montant, compte, lui, vite, disons, bancaire, paiement, car, parce, comme, veuillez, permanent, aussi, bien, rapidement`);
+  montant, compte, lui, vite, disons, bancaire, paiement, car, parce, comme, veuillez, nouveau, nouvelle, parte, soit, soient, permanent, bien, rapidement`);
 
 export function isFiller(word: string): boolean {
   return FILLER.test(word);

@@ -58,7 +58,7 @@ const ALSO_A_PLAIN_WORD = /^(?:one|un|neuf)$/;
 const NUMBER_BEFORE =
   /\b(?:hundred|thousand|cents?|mille|point|virgule|eur)(?: and| et)? $/;
 const NUMBER_AFTER = new RegExp(
-  `^ (?:eur|hundred|thousand|cents?|mille|centimes?|point|virgule|${MONTH})\\b`,
+  `^ (?:${ENGLISH_TENS.join('|')}|eur|hundred|thousand|cents?|mille|centimes?|point|virgule|${MONTH})\\b`,
 );
 
 // While the steps run, # marks a figure that was spelled out, and so may join the next.
@@ -91,6 +91,7 @@ export function inFigures(text: string, language: Language): string {
     .replace(/\ba (fiver|tenner)\b/g, (_, note) =>
       note === 'fiver' ? '5 eur' : '10 eur',
     )
+    .replace(/\b(?:too|for)(?= hundred| thousand)/g, 'several')
     .replace(CENTS_AS_CHANGE, 'centimes')
     .replace(/\bsix cents\b(?! eur)/g, words =>
       language === 'en' ? 'six centimes' : words,

@@ -24,7 +24,8 @@ interface Mention {
 
 export const SENDING =
   anyOf(`send, transfer, wire, pay, give, move, shoot, ping, chuck, fire, lend,
-  bung, sent, paid, transferred, slip, forward, remit, settle, (?:mind|start) (?:sending|transferring|paying),
+  bung, sling, toss, credit, credite[rz]?, adresse[rz], avance[rz]?(?= \\d), offre(?= \\d),
+  renvoie, renvoye[rz], reverse[rz], transmet*, un versement, set up, met(?:s|tre|tez) en place, refile[rz]?, sent, paid, transferred, slip, forward, remit, settle, (?:mind|start) (?:sending|transferring|paying),
   rend(?:s|re|ez), prete[rz]?, fai(?:s|re|tes) (?:partir|parvenir), vir, passe[rz]?(?= \\d), prevoi[rs], un paiement,
   reimburse, repay, refund, schedule, standing order, (?:recurring|monthly|weekly|a) payment,
   envoie?s?, envoyi?e[rz]?, vires?, viri?e[rz], virement, transfere[srz]?, transfert,
@@ -34,11 +35,13 @@ export const SENDING =
 const TITLE = anyOf(`mr, mrs, ms, miss, dr, m, mme, monsieur, madame, friend,
   mate, sister, brother, son, daughter, wife, husband, cousine?, amie?, pote,
   copine, copain, soeur, frere, fils, fille, femme, mari`);
-const ADDRESSED = /\b(?:to|a|au|vers|compte d[e]?|profit d[e]?|faveur d[e]?)$/;
-const POSSESSED = /\b(?:my|the|mon|ma|le|la)$/;
-const BELONGING = /\b(?:of|from|de|d|du|depuis)$/;
+const ADDRESSED =
+  /\b(?:to|a|au|vers|(?<!du |depuis le )compte d[e]?|profit d[e]?|faveur d[e]?)$/;
+const POSSESSED = /\b(?:my|the|mon|ma|le|la|une?|au)$/;
+const BELONGING =
+  /\b(?:of|from|de|d|du|depuis|his|their|sa|leur|to her)(?: my| the| mon| ma| la| le)?$/;
 const WITH_SOMEONE_ELSE =
-  /^(?:s (?!account|il |te )|(?:and|et) (?!merci|thank))/;
+  /^(?:s (?!account|il |te )|in law|(?:and|et) (?!merci|thank))/;
 const SAME_PERSON = [
   /^(?:mum|mom|mummy|mother|maman|mere)$/,
   /^(?:dad|daddy|father|papa|pere)$/,
@@ -73,7 +76,10 @@ function isSlip(typed: string, word: string): boolean {
 
 function saysNothing(word: string): boolean {
   return (
-    isFiller(word) || /\d/.test(word) || TITLE.test(word) || SENDING.test(word)
+    isFiller(word) ||
+    /^.$|\d/.test(word) ||
+    TITLE.test(word) ||
+    SENDING.test(word)
   );
 }
 
@@ -119,7 +125,7 @@ function standsAsPayee(
     lead.findLastIndex(word => SENDING.test(word)) + 1,
   );
   const introduced =
-    ADDRESSED.test(before.replace(POSSESSED, '').trim()) ||
+    ADDRESSED.test(before.replace(/ (?:my|the|mon|ma|le|la)$/, '')) ||
     (sinceVerb.every(saysNothing) && !BELONGING.test(before));
   const complete =
     (whole && end - start > 1) || saysNothing(words[end] ?? TAKEN);
