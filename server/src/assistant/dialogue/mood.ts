@@ -2,8 +2,7 @@ import { NO_LONGER_WANTED } from '../errands/services';
 import { anyOf, either, TAKEN, without } from '../text';
 
 /** How a message stands toward the action that it names. Only a request may give a card. */
-export type Mood =
-  'request' | 'prohibition' | 'negation' | 'question' | 'supposition';
+type Mood = 'request' | 'prohibition' | 'negation' | 'question' | 'supposition';
 
 const POLITE =
   anyOf(`(?:can|could|would|will|cud) (?:you|u|ya)(?! (?:tell|explain|say|know|recommend|advise|charge|ever|automatically)),
@@ -46,7 +45,7 @@ const QUESTION = anyOf(`how, what, whats, why, when, where, which, who, explain,
   (?:do|did|have|are) (?:you|u), ^(?:is|are|was|were|does|did|has|should),
   comment, pourquoi, pk, combien, quand, quel(?:le)?s?, quoi, est ce, savoir,
   explique*, me dire, di(?:s|tes) moi, (?:puis|dois|devrais|pourrais|ai|vais) je,
-  (?:je|on) (?:peux|peut|pourrais|devrais), (?:peut|doit) on, (?:faut|est|t) (?:il|elle),
+  (?:je|on) (?:peux|peut|pourrais|devrais), (?:peut|doit) on, (?:faut|est|t|peut|doit|[a-z]+rait) (?:il|elle|on), [a-z]+ons nous, [a-z]+nt (?:ils|elles),
   (?:as|avez) (?:tu|vous), ^(?:ou|que|qui), (?<!all )right$, n est ce pas, y a moyen, c est (?:trop|normal|gratuit|payant)`);
 
 const AUXILIARY = either(

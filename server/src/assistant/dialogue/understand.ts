@@ -27,9 +27,10 @@ const SHORT_ANSWER_WORDS = 3;
 const LONGEST_REQUEST = 500;
 
 const WARM_UP = [
-  'send ten euros to Marie',
+  'envoie dix € à Marie après-demain',
   'no, 5',
   'block my card',
+  'switch to Top',
   'raise my cash limit by 5',
   'what did I spend at Zed',
 ];
