@@ -47,12 +47,32 @@ export function sole<Item>(items: readonly Item[]): Item | undefined {
   return items.length === 1 ? items[0] : undefined;
 }
 
+// Kept, because V8 compiles a pattern that is built again after each full garbage collection.
+const globalPatterns = new WeakMap<RegExp, RegExp>();
+
+export function everywhere(pattern: RegExp): RegExp {
+  const global = globalPatterns.get(pattern) ?? new RegExp(pattern, 'g');
+  globalPatterns.set(pattern, global);
+  return global;
+}
+
+/** As `matchAll`, which would build its pattern again at each call. */
+export function matchesOf(pattern: RegExp, text: string): RegExpExecArray[] {
+  const global = everywhere(pattern);
+  const matches = [];
+  global.lastIndex = 0;
+  for (let match = global.exec(text); match?.[0]; match = global.exec(text)) {
+    matches.push(match);
+  }
+  return matches;
+}
+
 /** Stands where words were, once a reader has taken them. */
 export const TAKEN = '_';
 
 export function without(text: string, ...patterns: RegExp[]): string {
   return patterns.reduce(
-    (rest, pattern) => rest.replace(new RegExp(pattern, 'g'), TAKEN),
+    (rest, pattern) => rest.replace(everywhere(pattern), TAKEN),
     text,
   );
 }

@@ -1,5 +1,5 @@
 import { NO_LONGER_WANTED } from '../errands/services';
-import { anyOf, either, TAKEN, without } from '../text';
+import { anyOf, either, everywhere, matchesOf, TAKEN, without } from '../text';
 
 /** How a message stands toward the action that it names. Only a request may give a card. */
 type Mood = 'request' | 'prohibition' | 'negation' | 'question' | 'supposition';
@@ -80,7 +80,7 @@ const WISHED = new RegExp(
 
 /** Whether one of the verbs is an order or a wish: not so in "steps to block" or "Marie will send". */
 export function isCalledFor(verbs: RegExp, phrase: string): boolean {
-  return [...phrase.matchAll(new RegExp(verbs, 'g'))].some(({ index }) => {
+  return matchesOf(verbs, phrase).some(({ index }) => {
     const before = phrase.slice(Math.max(0, index - 24), index);
     return !GOVERNED.test(before) || WISHED.test(before);
   });
@@ -88,5 +88,5 @@ export function isCalledFor(verbs: RegExp, phrase: string): boolean {
 
 /** Blots out what is told as already done, so that its verbs ask for nothing. */
 export function withoutPast(phrase: string): string {
-  return phrase.replace(new RegExp(PAST, 'g'), 'earlier');
+  return phrase.replace(everywhere(PAST), 'earlier');
 }
