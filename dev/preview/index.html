@@ -14,7 +14,7 @@
   </head>
   <body>
     <main id="phone"></main>
-    <aside id="panel" aria-label="Sandbox"></aside>
+    <aside id="panel" lang="en" aria-label="Sandbox"></aside>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

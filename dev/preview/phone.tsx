@@ -2,6 +2,7 @@ import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../src/App';
 import { createHttpClient } from '../../src/api/httpClient';
+import { i18n } from '../../src/i18n';
 import { createStore } from '../../src/store/createStore';
 import { keepSaving, restoreState } from '../../src/store/persistence';
 import { beginSession } from '../../src/store/sessionThunks';
@@ -13,6 +14,10 @@ const root = createRoot(document.getElementById('phone') as HTMLElement);
 const api = createHttpClient({
   baseUrl: location.origin,
   deviceName: device.name,
+});
+
+i18n.on('languageChanged', language => {
+  document.documentElement.lang = language;
 });
 
 export function launchApp(): void {

@@ -18,6 +18,7 @@ const DAY_PATTERNS = {
   numeric: 'DD/MM/YYYY',
 };
 const MONTH_PATTERNS = { short: 'MMM', name: 'MMMM', long: 'MMMM YYYY' };
+const RATE_DIGITS = { minimumFractionDigits: 2, maximumFractionDigits: 6 };
 
 export interface Format {
   language: Language;
@@ -29,7 +30,7 @@ export interface Format {
   /** 19,99 or 20, to fill an amount field. */
   typed(cents: number): string;
   percent(bps: number): string;
-  /** €1 = 1.1 USD */
+  /** €1 = 1.10 USD */
   rate(unitsPerEuro: number, currency: string): string;
   day(day: string, style?: keyof typeof DAY_PATTERNS): string;
   month(month: string, style?: keyof typeof MONTH_PATTERNS): string;
@@ -41,6 +42,12 @@ export interface Format {
 
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** A French number in the pairs that it is read in. Any other stays as it is. */
+export function spacedPhone(phone: string): string {
+  const groups = /^(\+33)(\d)(\d\d)(\d\d)(\d\d)(\d\d)$/.exec(phone);
+  return groups?.slice(1).join('\u00a0') ?? phone;
 }
 
 export function createFormat(language: Language): Format {
@@ -64,7 +71,7 @@ export function createFormat(language: Language): Format {
     typed: cents => formatDecimal(cents, mark).replace(/[.,]00$/, ''),
     percent: bps => formatPercent(bps, language),
     rate: (unitsPerEuro, currency) =>
-      `${formatEuros(100, language)} = ${String(unitsPerEuro).replace('.', mark)}\u00a0${currency}`,
+      `${formatEuros(100, language)} = ${unitsPerEuro.toLocaleString(LOCALES[language], RATE_DIGITS)}\u00a0${currency}`,
     day(day, style = 'long') {
       // French writes "1er mars" but "2 mars", which is what its ordinal does.
       const pattern = DAY_PATTERNS[style].replace(

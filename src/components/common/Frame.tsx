@@ -47,6 +47,7 @@ export function Frame({
       <FreshnessBanner remote={remote} />
       {scroll ? (
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[layout.content, styles.spaced]}
           refreshControl={remote && <PullToRefresh refresh={remote.refresh} />}

@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing, type Tone } from '../../theme/tokens';
 import { IconTile } from './IconTile';
-import { Column, Row } from './Layout';
+import { Column } from './Layout';
 import { Text } from './Text';
+import { TitleLine } from './TitleLine';
 import { Touchable } from './Touchable';
 
 export interface ListRowProps {
@@ -36,12 +37,7 @@ export function ListRow(props: ListRowProps): ReactNode {
     <>
       {icon ? <IconTile icon={icon} tone={props.tone} /> : props.leading}
       <Column gap="none" fill>
-        <Row gap="sm" align="flex-start">
-          <Text variant="button" fill>
-            {props.title}
-          </Text>
-          {props.aside}
-        </Row>
+        <TitleLine title={props.title}>{props.aside}</TitleLine>
         {props.caption ? (
           <Text variant="small" color="secondary">
             {props.caption}

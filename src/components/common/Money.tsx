@@ -5,6 +5,9 @@ import { useFormat } from '../../hooks/useFormat';
 import { useHiddenAmounts } from '../../hooks/useHiddenAmounts';
 import { Text, type TextProps } from './Text';
 
+/** What fits the narrowest phone in the largest type. */
+const BALANCE_MAX_LENGTH = 11;
+
 interface Props extends TextProps {
   cents: number;
   /** A movement rather than a balance: a credit is green, with a plus sign. */
@@ -20,6 +23,8 @@ export function Money({ cents, signed, voided, ...text }: Props): ReactNode {
   const { hidden, mask } = useHiddenAmounts();
   const isCredit = signed && cents > 0;
   const figure = format.money(cents).replace('-', '−');
+  const isTooWide =
+    text.variant === 'balance' && figure.length > BALANCE_MAX_LENGTH;
   return (
     <Text
       variant="button"
@@ -28,6 +33,7 @@ export function Money({ cents, signed, voided, ...text }: Props): ReactNode {
       {...(voided && { color: 'secondary', style: styles.voided })}
       {...(hidden && { role: 'img', 'aria-label': t('common.hiddenAmount') })}
       {...text}
+      {...(isTooWide && { variant: 'greeting' })}
     >
       {mask(isCredit ? `+${figure}` : figure)}
     </Text>

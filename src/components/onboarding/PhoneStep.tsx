@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TERMS } from '@galet/contract/terms';
 import { usePhoneStep } from '../../hooks/onboarding/usePhoneStep';
+import { spacedPhone } from '../../utils/format';
 import { CommandButton } from '../common/CommandButton';
 import { CodeField } from '../form/CodeField';
 import { StepScreen, type StepProps } from './StepScreen';
@@ -14,7 +15,7 @@ export function PhoneStep({ applying }: StepProps): ReactNode {
       applying={applying}
       step="phone"
       intro={t('onboarding.phone.intro', {
-        phone: applying.remote.data?.identity?.phone,
+        phone: spacedPhone(applying.remote.data?.identity?.phone ?? ''),
         minutes: TERMS.smsCodeMinutes,
       })}
       footer={

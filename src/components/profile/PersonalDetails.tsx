@@ -6,6 +6,7 @@ import type { User } from '@galet/contract/api';
 import { useCountries } from '../../hooks/useCountries';
 import { useFormat } from '../../hooks/useFormat';
 import { useHome } from '../../hooks/useHome';
+import { spacedPhone } from '../../utils/format';
 import { Avatar } from '../common/Avatar';
 import { DetailRows } from '../common/DetailRows';
 import { Column } from '../common/Layout';
@@ -39,7 +40,11 @@ export function PersonalDetails({ user }: { user: User }): ReactNode {
         ]}
       />
       <MenuSection title={t('profile.contact')}>
-        <MenuEntry to="ChangePhone" icon={Smartphone} caption={user.phone} />
+        <MenuEntry
+          to="ChangePhone"
+          icon={Smartphone}
+          caption={spacedPhone(user.phone)}
+        />
         <MenuEntry to="ChangeAddress" icon={MapPin} caption={user.address} />
       </MenuSection>
     </>

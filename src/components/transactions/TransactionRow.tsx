@@ -8,9 +8,10 @@ import { CATEGORY_LOOKS } from '../../theme/categories';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { totalCentsOf } from '../../utils/transactions';
 import { IconTile } from '../common/IconTile';
-import { Column, Row } from '../common/Layout';
+import { Column } from '../common/Layout';
 import { Money } from '../common/Money';
 import { Text } from '../common/Text';
+import { TitleLine } from '../common/TitleLine';
 import { Touchable } from '../common/Touchable';
 import { DayHeading } from './DayHeading';
 
@@ -75,12 +76,9 @@ export const TransactionRow = memo(function DatedRow({
         >
           <IconTile {...(failed ? FAILED_LOOK : CATEGORY_LOOKS[category])} />
           <Column gap="none" fill>
-            <Row gap="sm">
-              <Text variant="button" numberOfLines={1} fill>
-                {transaction.merchant}
-              </Text>
+            <TitleLine title={transaction.merchant}>
               <Money cents={totalCentsOf(transaction)} signed voided={failed} />
-            </Row>
+            </TitleLine>
             <Caption transaction={transaction} />
           </Column>
         </Touchable>

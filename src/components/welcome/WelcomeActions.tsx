@@ -3,12 +3,14 @@ import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOfflineUnlock } from '../../hooks/useOfflineUnlock';
 import { useSession } from '../../hooks/useSession';
 import { useToken } from '../../hooks/useToken';
 import { useWelcomeSignIn } from '../../hooks/useWelcomeSignIn';
 import { Button, type ButtonProps } from '../common/Button';
+import { Row } from '../common/Layout';
 import { Notice } from '../common/Notice';
 
 function OpenAccountButton(props: Pick<ButtonProps, 'variant'>): ReactNode {
@@ -44,19 +46,25 @@ export function WelcomeActions(): ReactNode {
       ) : (
         isReturning && <Notice message={t('welcome.expired')} />
       )}
-      <OpenAccountButton
-        // An application may have begun or ended while another screen was on top.
-        key={String(focused)}
-        variant={isReturning ? 'secondary' : 'primary'}
-      />
-      <Button
-        label={t('welcome.signIn')}
-        variant={isReturning ? 'primary' : 'secondary'}
-        icon={Fingerprint}
-        busy={signIn.busy}
-        disabled={signIn.offline}
-        onPress={signIn.run}
-      />
+      <Row gap="sm" wrap>
+        <View style={styles.half}>
+          <OpenAccountButton
+            // An application may have begun or ended while another screen was on top.
+            key={String(focused)}
+            variant={isReturning ? 'secondary' : 'primary'}
+          />
+        </View>
+        <View style={styles.half}>
+          <Button
+            label={t('welcome.signIn')}
+            variant={isReturning ? 'primary' : 'secondary'}
+            icon={Fingerprint}
+            busy={signIn.busy}
+            disabled={signIn.offline}
+            onPress={signIn.run}
+          />
+        </View>
+      </Row>
       <Button
         label={t('welcome.recover')}
         variant="quiet"
@@ -65,3 +73,5 @@ export function WelcomeActions(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ half: { flexGrow: 1, maxWidth: '100%' } });

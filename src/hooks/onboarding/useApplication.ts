@@ -4,6 +4,7 @@ import type { Application, SignedIn } from '@galet/contract/api';
 import { isRefusedWith } from '../../api/ApiClient';
 import { getApplication } from '../../services/application';
 import { toast } from '../../utils/toast';
+import { useAppNavigation } from '../useAppNavigation';
 import { useLiveUpdates } from '../useLiveUpdates';
 import { useRemote, type Remote } from '../useRemote';
 import { useAppDispatch } from '../useStore';
@@ -38,6 +39,7 @@ export interface Applying {
 export function useApplication(): Applying {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const { held, set: setToken } = useToken('draft');
   const remote = useRemote(getApplication, held ? {} : null);
   const [revisited, setRevisited] = useState<Step>();
@@ -49,8 +51,9 @@ export function useApplication(): Applying {
     if (isGone) {
       toast.info(t('onboarding.gone'));
       void setToken(null);
+      navigation.goBack();
     }
-  }, [isGone, setToken, t]);
+  }, [isGone, navigation, setToken, t]);
 
   const step = held === false ? 'plan' : (revisited ?? remote.data?.step);
   const previous = step && !remote.data?.reviewReason && PREVIOUS[step];

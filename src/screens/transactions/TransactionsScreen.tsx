@@ -22,6 +22,7 @@ export function TransactionsScreen({
   const today = useHome().data?.today;
   const search = useTransactionSearch(route.params);
   const { pages, filter } = search;
+  const rows = pages.data ?? [];
 
   return (
     <Screen
@@ -37,11 +38,14 @@ export function TransactionsScreen({
       <PagedList
         pages={pages}
         keyExtractor={({ id }) => id}
+        getItemType={(_, index) =>
+          placeIn(rows, index).opensDay ? 'withHeading' : 'plain'
+        }
         renderItem={({ item, index }) => (
           <TransactionRow
             transaction={item}
             today={today}
-            {...placeIn(pages.data ?? [], index)}
+            {...placeIn(rows, index)}
           />
         )}
         empty={
