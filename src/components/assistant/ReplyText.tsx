@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Column, Row } from '../common/Layout';
 import { Text } from '../common/Text';
 
@@ -14,7 +15,12 @@ export function ReplyText({ text }: { text: string }): ReactNode {
       {lines.map((line, index) =>
         line.startsWith(BULLET) ? (
           <Row key={index} gap="sm" align="flex-start">
-            <Text variant="message" color="primary" aria-hidden>
+            <Text
+              variant="message"
+              color="primary"
+              aria-hidden
+              style={styles.bullet}
+            >
               •
             </Text>
             <Text variant="message" selectable>
@@ -30,3 +36,5 @@ export function ReplyText({ text }: { text: string }): ReactNode {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ bullet: { flexShrink: 0 } });
