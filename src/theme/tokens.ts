@@ -100,7 +100,7 @@ export const shadows = {
   raised: '0 8px 18px rgba(30, 91, 172, 0.16)',
 } as const;
 
-export const fonts = {
+const fonts = {
   regular: 'Figtree-Regular',
   medium: 'Figtree-Medium',
   semiBold: 'Figtree-SemiBold',

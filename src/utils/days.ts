@@ -13,7 +13,7 @@ export function shiftDay(
   return moment.utc(day).add(amount, unit).format(DAY);
 }
 
-export function shiftMonth(month: string, amount: number): string {
+function shiftMonth(month: string, amount: number): string {
   return moment.utc(month, MONTH).add(amount, 'months').format(MONTH);
 }
 

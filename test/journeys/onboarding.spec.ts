@@ -1,5 +1,6 @@
 import { Applicant } from './support/Applicant';
 import { expect, test } from './support/fixtures';
+import { addVirtualAuthenticator } from './support/virtualAuthenticator';
 
 test.beforeEach(({ phone }) => phone.open());
 
@@ -154,20 +155,7 @@ test("Chromium's own authenticator registers, then signs in", async ({
   phone,
   page,
 }) => {
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send('WebAuthn.enable');
-  const authenticator = await devtools.send(
-    'WebAuthn.addVirtualAuthenticator',
-    {
-      options: {
-        protocol: 'ctap2',
-        transport: 'internal',
-        hasResidentKey: true,
-        hasUserVerification: true,
-        isUserVerified: true,
-      },
-    },
-  );
+  const authenticator = await addVirtualAuthenticator(page);
   await phone.set({ passkey: 'browser' });
   const noor = new Applicant(bank, phone, 'Noor');
   await noor.reachPending();
@@ -176,9 +164,5 @@ test("Chromium's own authenticator registers, then signs in", async ({
   await phone.signOut();
   await phone.tap('Sign in');
   await phone.sees('Hello, Noor');
-  const { credentials } = await devtools.send(
-    'WebAuthn.getCredentials',
-    authenticator,
-  );
-  expect(credentials).toHaveLength(1);
+  expect(await authenticator.countPasskeys()).toBe(1);
 });

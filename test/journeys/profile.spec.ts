@@ -35,7 +35,9 @@ test('notifications are asked for, registered and chosen by group', async ({
   expect((await registered).ok()).toBe(true);
 
   await phone.isAccessible();
+  const homeAgain = page.waitForResponse('/home');
   await phone.switch(/^Coach/).click();
+  expect((await homeAgain).status()).toBe(304);
   await expect
     .poll(() => bank.call(alex, 'GET /alerts/settings'))
     .toMatchObject({ push: { coach: false, money: true } });

@@ -7,6 +7,7 @@ import { Text, type TextProps } from './Text';
 
 /** What fits the narrowest phone in the largest type. */
 const BALANCE_MAX_LENGTH = 11;
+const SHRINK_TO_FIT = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 interface Props extends TextProps {
   cents: number;
@@ -32,6 +33,7 @@ export function Money({ cents, signed, voided, ...text }: Props): ReactNode {
       tabular
       {...(voided && { color: 'secondary', style: styles.voided })}
       {...(hidden && { role: 'img', 'aria-label': t('common.hiddenAmount') })}
+      {...(text.variant === 'balance' && SHRINK_TO_FIT)}
       {...text}
       {...(isTooWide && { variant: 'greeting' })}
     >

@@ -19,7 +19,7 @@ export function TabScreen({ title, action, ...frame }: Props): ReactNode {
       {...frame}
       header={
         <Row style={styles.header}>
-          <Text variant="greeting" heading={1} numberOfLines={2} fill>
+          <Text variant="greeting" heading={1} fill>
             {title}
           </Text>
           {action}

@@ -60,8 +60,6 @@ export function BalanceCard({ home, updatedAt }: Props): ReactNode {
           cents={home.availableCents}
           variant="balance"
           color="onDark"
-          numberOfLines={1}
-          adjustsFontSizeToFit
           testID="balance"
         />
         <Row wrap style={styles.asides}>

@@ -38,9 +38,7 @@ function Pending({ applying }: StepProps): ReactNode {
           icon={IdCard}
           tone="warning"
           title={t('onboarding.pending.check')}
-          trailing={
-            <Pill label={t('onboarding.pending.status')} tone="warning" />
-          }
+          aside={<Pill label={t('onboarding.pending.status')} tone="warning" />}
         />
         <ListRow
           icon={CreditCard}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Transaction } from '@galet/contract/api';
 import { isSpending, SPENDING_CATEGORIES } from '@galet/contract/categories';
 import { useCategoryChoices } from '../../hooks/useCategoryChoices';
+import { whenDone } from '../../hooks/useCommand';
 import { useCategoryCorrection } from '../../hooks/useTransaction';
 import { RowGroup } from '../common/Card';
 import { ChoiceList } from '../common/ChoiceList';
@@ -24,14 +25,13 @@ export function CategorySheet({ transaction, onClose }: Props): ReactNode {
     isSpending(transaction.category) ? transaction.category : 'other',
   );
 
-  async function save(): Promise<void> {
-    const outcome = await correction.run({
-      params: { id: transaction.id },
-      body: { category, keepForMerchant },
-    });
-    if (outcome.status === 'done') {
-      onClose();
-    }
+  function save(): Promise<void> {
+    return correction
+      .run({
+        params: { id: transaction.id },
+        body: { category, keepForMerchant },
+      })
+      .then(whenDone(onClose));
   }
 
   return (

@@ -1,6 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { whenDone } from '../../hooks/useCommand';
 import { useSuspectCardBlock } from '../../hooks/useTransaction';
 import { Button } from '../common/Button';
 import { CommandButton } from '../common/CommandButton';
@@ -17,14 +18,13 @@ export function ProblemSheet({ card, onWrite, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const block = useSuspectCardBlock();
 
-  async function blockThenWrite(): Promise<void> {
-    const outcome = await block.run({
-      params: { id: card.id },
-      body: { status: 'blocked' },
-    });
-    if (outcome.status === 'done') {
-      onWrite();
-    }
+  function blockThenWrite(): Promise<void> {
+    return block
+      .run({
+        params: { id: card.id },
+        body: { status: 'blocked' },
+      })
+      .then(whenDone(onWrite));
   }
 
   return (
