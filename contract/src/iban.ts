@@ -22,7 +22,3 @@ export function parseIban(typed: string): IbanReading {
     ? { ok: true, iban }
     : { ok: false, problem: 'outside_sepa' };
 }
-
-export function formatIban(iban: string): string {
-  return iban.replace(/(.{4})(?=.)/g, '$1 ');
-}

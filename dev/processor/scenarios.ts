@@ -88,7 +88,10 @@ export async function sendCardEvent(
         mcc: facts.mcc.padStart(4, '0'),
         country:
           facts.country ?? (currency === 'EUR' ? 'FR' : currency.slice(0, 2)),
-        final: type === 'reversal' ? given.amount === undefined : facts.final,
+        final:
+          type === 'reversal'
+            ? (given.final ?? given.amount === undefined)
+            : facts.final,
       }),
     );
 

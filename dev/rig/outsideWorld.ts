@@ -49,7 +49,7 @@ export async function startOutsideWorld(
     url,
     signedDelivery(toBank, SANDBOX_SETTINGS.processorEventSecret),
   );
-  const sms = new SmsOutbox(WALL_CLOCK);
+  const sms = new SmsOutbox(store, WALL_CLOCK);
 
   const app = Fastify({ forceCloseConnections: true });
   meddle?.(app);

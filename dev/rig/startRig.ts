@@ -6,7 +6,6 @@ import { openBank } from '@galet/server/openBank';
 import type { Clock } from '@galet/server/time/clock';
 import type { Transport } from '../actors/transports';
 import { freePort } from '../freePort';
-import { SmsOutbox } from '../sandbox/SmsOutbox';
 import { standInParts } from '../sandbox/standInParts';
 import {
   PUBLIC_URL,
@@ -76,7 +75,7 @@ export async function insideTheBank<Result>(
   work: (bank: Bank) => Promise<Result>,
 ): Promise<Result> {
   const parts = await standInParts(
-    { databaseUrl, clock, sms: new SmsOutbox(clock) },
+    { databaseUrl, clock, sms: { send: async () => {} } },
     PUBLIC_URL,
     simulatorUrl,
   );

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Invitation, SignedIn, StaffRole } from '@galet/contract/api';
 import { TERMS } from '@galet/contract/terms';
@@ -15,6 +16,7 @@ import type { Transport } from '../actors/transports';
 import { sendCredit } from '../processor/scenarios';
 import type { Simulator } from '../processor/Simulator';
 import type { MovableClock } from './MovableClock';
+import { finishEveryJob, isRunning } from './jobs';
 import {
   NewCustomer,
   type ListedCustomer,
@@ -37,6 +39,7 @@ export interface StandIns {
 
 /** Plays the bank's surroundings: customers, staff and time. It acts through the real routes. */
 export class Sandbox {
+  private lastMove = Promise.resolve();
   private readonly hirings = new Map<string, Promise<string>>();
 
   constructor(
@@ -56,15 +59,26 @@ export class Sandbox {
     return result;
   }
 
-  async moveClock(to: Date): Promise<void> {
-    await this.standIns.clock.advanceTo(to);
-    await runDue(this.bank, this.bank.now);
-    await this.bank.jobs.flush({ retries: true });
+  /** One move at a time: each would hold a connection while it waited for the last. */
+  moveClock(to: Date): Promise<void> {
+    const move = this.lastMove.then(async () => {
+      await this.standIns.clock.advanceTo(to);
+      await Promise.all([
+        runDue(this.bank, this.bank.now),
+        this.standIns.sms.forgetOld(),
+      ]);
+      await finishEveryJob(this.bank);
+    });
+    this.lastMove = move.catch(() => {});
+    return move;
   }
 
   async smsCodeTo(phone: string): Promise<string> {
     await this.bank.jobs.flush();
-    return found(this.standIns.sms.lastCodeTo(phone));
+    while (await isRunning(this.bank, 'sms')) {
+      await sleep(10);
+    }
+    return found(await this.standIns.sms.lastCodeTo(phone));
   }
 
   async unusedPhone(): Promise<string> {

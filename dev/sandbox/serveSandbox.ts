@@ -109,7 +109,7 @@ export async function serveSandbox(
 
   app.get('/sms', async () => {
     await sandbox.bank.jobs.flush();
-    return wholeList(sms.sent);
+    return wholeList(await sms.latest());
   });
   app.get('/clock', async () => ({ now: clock.now() }));
   app.post('/clock', async ({ body }) => {

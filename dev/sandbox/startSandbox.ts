@@ -16,6 +16,9 @@ import { SmsOutbox } from './SmsOutbox';
 import { REQUEST_SECRET, SANDBOX_SETTINGS, standInParts } from './standInParts';
 import { openSandboxStore } from './store';
 
+/** An iPhone signs with the domain alone, which suits every port. */
+const IPHONE_ORIGIN = 'https://localhost';
+
 export interface SandboxOptions {
   databaseUrl: string;
   /** 0 takes a free one. */
@@ -42,7 +45,7 @@ export async function startSandbox({
   logger,
   extend,
 }: SandboxOptions): Promise<RunningSandbox> {
-  // The port comes first, because the passkeys' origin and the simulator's address hold it.
+  // The port comes first, because the server's and the simulator's addresses hold it.
   const server = createServer((_, response) =>
     response.writeHead(503, { 'retry-after': '1' }).end(),
   );
@@ -51,8 +54,8 @@ export async function startSandbox({
   const url = `http://localhost:${(server.address() as AddressInfo).port}`;
 
   const store = await openSandboxStore(databaseUrl);
-  const clock = await MovableClock.open(store, start);
-  const sms = new SmsOutbox(clock);
+  const clock = await MovableClock.open(databaseUrl, store, start);
+  const sms = new SmsOutbox(store, clock);
   const simulator = new Simulator(
     store,
     clock,
@@ -72,7 +75,12 @@ export async function startSandbox({
   );
   const sandbox = new Sandbox(
     bank,
-    { clock, simulator, sms, passkeys: new SoftwarePasskeys(store, url) },
+    {
+      clock,
+      simulator,
+      sms,
+      passkeys: new SoftwarePasskeys(store, IPHONE_ORIGIN),
+    },
     inProcess(app),
   );
   await app.register(
@@ -93,7 +101,7 @@ export async function startSandbox({
     async stop() {
       await app.close();
       server.close().closeAllConnections();
-      await store.destroy();
+      await Promise.all([store.destroy(), clock.close()]);
     },
   };
 }

@@ -7,6 +7,7 @@ import {
 } from 'kysely';
 import { createPool } from '@galet/server/db/pool';
 import type { ProcessorAnswer } from '@galet/server/processor/requests';
+import type { SentSms } from './schemas';
 
 interface SandboxTables {
   clock: { id: Generated<number>; aheadMs: number };
@@ -16,6 +17,7 @@ interface SandboxTables {
     userId: string;
     privateKey: string;
   };
+  texts: SentSms;
   cards: { token: string; expiresMonth: string };
   payouts: {
     reference: string;
@@ -38,6 +40,7 @@ const SCHEMA = `
   create table if not exists sandbox.clock (id int primary key default 1, ahead_ms bigint not null);
   create table if not exists sandbox.passkeys (position serial, credential_id text primary key, user_id uuid not null, private_key text not null);
   create index if not exists passkeys_user on sandbox.passkeys (user_id);
+  create table if not exists sandbox.texts ("to" text not null, text text not null, sent_at text collate "C" not null);
   create table if not exists sandbox.cards (token text primary key, expires_month text not null);
   create table if not exists sandbox.payouts (reference text primary key, iban text not null, amount_cents bigint not null, status text not null);
   create table if not exists sandbox.claims (reference text primary key, amount_cents bigint not null, status text not null);

@@ -19,7 +19,7 @@ create table cards (
   wallet_changed_at timestamptz,
   wallet_allowed_until timestamptz
 ) with (fillfactor = 70);
-create index on cards (customer_id);
+create index on cards (customer_id, id);
 
 -- Amounts are in the payment's currency and cents are euros.
 create table card_payments (
@@ -46,7 +46,7 @@ create table card_payments (
   currency text not null,
   decision text
 );
-create index on card_payments (card_id, limit_kind, counts_until) where counted_cents > 0;
+create index on card_payments (card_id, limit_kind, counts_until);
 create index on card_payments (expires_at, id) where expires_at is not null;
 
 create table exchange_rates (

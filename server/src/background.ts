@@ -30,18 +30,16 @@ import {
 import { pushWorker } from './push/delivery';
 import { purgeStaleRecoveries } from './recovery/finish';
 import { payYearlyInterest, runAutoSavings } from './savings/dueSavings';
-import { smsWorker } from './sms/codes';
+import { smsWorker } from './sms/texts';
 import { applyCredits } from './transfers/credits';
-import {
-  runScheduledTransfers,
-  warnOfShortBalances,
-} from './transfers/dueTransfers';
+import { runScheduledTransfers } from './transfers/dueTransfers';
 import {
   askAboutUnansweredTransfers,
   payoutWorker,
   recordPayoutStatus,
 } from './transfers/payouts';
 import { moneyReceivedWorker } from './transfers/receivedAlerts';
+import { warnOfShortBalances } from './transfers/shortBalances';
 
 export const EVENT_HANDLERS: EventHandlers = {
   'card.authorization': applyPaymentEvents,

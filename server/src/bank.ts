@@ -47,6 +47,8 @@ export interface Reader {
 export interface Tx extends Reader {
   readonly client: pg.PoolClient;
   readonly clock: Clock;
+  /** True in due work, where `now` may be long past. */
+  readonly backdated: boolean;
   /** Queues work that exists only if this transaction commits. */
   enqueue<Data extends object>(job: Job<Data>, data: Data): void;
   /** After commit, tells a user's open apps what changed. */

@@ -10,7 +10,7 @@ import { serveWellKnown } from './auth/wellKnown';
 import { EVENT_HANDLERS } from './background';
 import type { Bank } from './bank';
 import { answerError } from './http/errors';
-import { describedAs, serveOpenApi } from './http/openApi';
+import { describedAs, collectDescriptions } from './http/openApi';
 import { refuseRequest } from './http/refusals';
 import { serveRoutes } from './http/serveRoutes';
 import { LIMITS } from './limits';
@@ -42,6 +42,7 @@ export async function buildServer(
   const app = Fastify({
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 120_000,
+    return503OnClosing: false,
     frameworkErrors: answerError,
     // Fastify's request log holds the query string, and so what customers search for.
     logController: new LogController({ disableRequestLogging: true }),
@@ -53,7 +54,7 @@ export async function buildServer(
   app.addHook('preClose', async () => app.streams.close());
   app.addHook('onClose', bank.close);
   app.setErrorHandler(answerError);
-  await serveOpenApi(app);
+  await collectDescriptions(app);
 
   // The processor's route is the hot one, and needs none of the browser's headers or the app's hooks.
   await app.register(scope =>
@@ -79,6 +80,15 @@ export async function buildServer(
         });
         return reply.status(204).send();
       },
+    );
+    web.get(
+      '/openapi.json',
+      {
+        config: {
+          swaggerTransform: describedAs({ summary: 'This description' }),
+        },
+      },
+      () => app.swagger(),
     );
     serveWellKnown(web, bank.settings);
     await web.register(scope => serveRoutes(scope, bank, ALL_ROUTES));

@@ -5,11 +5,11 @@ export interface Rate {
   per: Elapsed;
 }
 
-/** Counted in the database, so they hold across processes. */
+/** Counted in the database, so they hold across processes. A caller is a customer, or else an address. */
 export const RATES = {
   publicRequestsByAddress: { count: 120, per: { minutes: 1 } },
-  codeGuessesByAddress: { count: 20, per: { minutes: 15 } },
-  smsByAddress: { count: 30, per: { hours: 1 } },
+  codeGuessesByCaller: { count: 20, per: { minutes: 15 } },
+  smsByCaller: { count: 30, per: { hours: 1 } },
   smsByNumber: { count: 5, per: { hours: 1 } },
   activationsByCard: { count: 12, per: { hours: 1 } },
   uploadsByLogin: { count: 20, per: { hours: 1 } },

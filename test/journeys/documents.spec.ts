@@ -1,4 +1,4 @@
-import { formatIban } from '@galet/contract/iban';
+import { formatIban } from '@galet/contract/format';
 import { expect, test } from './support/fixtures';
 import { openFromMore, sharedBy } from './support/payments';
 

@@ -70,6 +70,28 @@ test('partial reversals and captures free their share, and the last frees the re
   expect((await customer.cards())[0].usage.payment.usedCents).toBe(30_00);
 });
 
+test('a finished payment cannot be raised, and its late authorisation is no decline', async () => {
+  const customer = await backend.customer({ balanceCents: 100_00 });
+  const { paymentId } = await customer.card('capture', 80_00);
+  expect(
+    await customer.card('authorization', 80_00, { paymentId }),
+  ).toMatchObject({ approved: true });
+  expect(await customer.card('increment', 10_00, { paymentId })).toMatchObject({
+    reason: 'payment_closed',
+  });
+  expect([await customer.balances(), await customer.alerts()]).toEqual([
+    [20_00, 20_00],
+    [],
+  ]);
+});
+
+test('a refund that names no payment finds its purchase by merchant', async () => {
+  const customer = await backend.customer({ balanceCents: 102_00 });
+  await customer.buy(110_00, { currency: 'USD' });
+  await customer.card('refund', 110_00, { currency: 'USD' });
+  expect(await customer.balances()).toEqual([102_00, 102_00]);
+});
+
 test('a zero-amount check leaves no row, and still obeys a block', async () => {
   const customer = await backend.customer();
   expect(await customer.card('authorization', 0)).toMatchObject({

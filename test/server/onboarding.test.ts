@@ -225,6 +225,58 @@ test('asked again, the applicant is back at step 3 with the reason, and new phot
   });
 });
 
+test('a decision on what was read before a resubmission is refused', async () => {
+  const applicant = await atStepSix();
+  await applicant.call('POST /application/submit');
+  const { submittedAt } = await (
+    await backend.staff('reviewer')
+  ).call('GET /staff/reviews/:id', { params: applicant });
+  await decide(applicant.id, {
+    outcome: 'ask_again',
+    reason: 'cropped',
+    submittedAt,
+  });
+  const keyed = (files: any) => ({
+    files,
+    headers: { 'idempotency-key': 'upload' },
+  });
+  await applicant.call('POST /kyc/documents', keyed(SAMPLE_PHOTOS));
+  await applicant.call('POST /kyc/documents', keyed(SAMPLE_PHOTOS));
+  expect(
+    await applicant.refusal(
+      'POST /kyc/documents',
+      keyed({ ...SAMPLE_PHOTOS, selfie: SAMPLE_PHOTOS.idPhoto }),
+    ),
+  ).toBe('409 idempotency_conflict');
+  expect(
+    (await decide(applicant.id, { outcome: 'approve', submittedAt })).status,
+  ).toBe(409);
+});
+
+test('two drafts with one number open one account', async () => {
+  const identity = sampleIdentity({
+    phone: await backend.sandbox.unusedPhone(),
+  });
+  const applicants = [backend.visitor(), backend.visitor()];
+  const ids = [];
+  for (const applicant of applicants) {
+    ids.push(
+      await fillApplication(applicant, 'basic', identity, phone =>
+        backend.sandbox.smsCodeTo(phone),
+      ),
+    );
+    await applicant.call('POST /application/submit');
+  }
+  await decide(ids[0], { outcome: 'approve' });
+  expect((await decide(ids[1], { outcome: 'approve' })).body).toMatchObject({
+    code: 'phone_taken',
+  });
+  expect(await applicants[0].call('GET /application')).toMatchObject({
+    kycStatus: 'approved',
+    identity: null,
+  });
+});
+
 test('the first deposit is credited on approval, once the processor confirms it', async () => {
   const [paid, declined] = [
     await withAuthorizedDeposit(),

@@ -126,7 +126,7 @@ describe('two production processes, started together on an empty database', () =
       sampleIdentity({ phone }),
       async () => {
         await expect.poll(() => rig.sms.lastCodeTo(phone)).toBeDefined();
-        return rig.sms.lastCodeTo(phone)!;
+        return (await rig.sms.lastCodeTo(phone))!;
       },
     );
     await customer.call('POST /application/submit');
@@ -179,7 +179,7 @@ describe('two production processes, started together on an empty database', () =
           customer.token,
           number,
           phone.slice(1),
-          `\\b${rig.sms.lastCodeTo(phone)}\\b`,
+          `\\b${await rig.sms.lastCodeTo(phone)}\\b`,
           'pharmacy',
         ].join('|'),
       ),

@@ -248,3 +248,63 @@ test('the recovery code ends the wait, and a replacement card does not', async (
   });
   expect(await customer.transfer(1_00)).toMatchObject({ status: 'sent' });
 });
+
+test.each(['POST /security/recovery-code', 'POST /emergency'] as const)(
+  '%s stops a recovery that someone else has started',
+  async defence => {
+    const customer = await backend.customer();
+    const { code: recoveryCode } = await customer.call(
+      'POST /security/recovery-code',
+    );
+    const body = await customer.call('POST /security/emergency-code');
+    const proof = await provedPhone((await customer.call('GET /me')).phone);
+    const { token } = await backend
+      .visitor()
+      .call('POST /recovery/by-code', { body: { ...proof, recoveryCode } });
+    await customer.call(defence, { body } as any);
+    await expect(makeNewPasskey(token)).rejects.toMatchObject({
+      code: 'no_session',
+    });
+  },
+);
+
+test('a recovery texts the owner, voids the emergency code, and lets no new card raise a limit', async () => {
+  const customer = await backend.customer();
+  await customer.changeCard({ paymentLimitCents: 100_00 });
+  const { code: recoveryCode } = await customer.call(
+    'POST /security/recovery-code',
+  );
+  const body = await customer.call('POST /security/emergency-code');
+  const proof = await provedPhone((await customer.call('GET /me')).phone);
+  const { token } = await backend
+    .visitor()
+    .call('POST /recovery/by-code', { body: { ...proof, recoveryCode } });
+  await backend.sandbox.settled(makeNewPasskey(token));
+
+  expect((await backend.sms.latest())[0]).toMatchObject({
+    to: proof.phone,
+    text: expect.stringContaining('was recovered'),
+  });
+  expect(await backend.visitor().refusal('POST /emergency', { body })).toBe(
+    '422 wrong_emergency_code',
+  );
+  expect(await customer.call('POST /cards')).toMatchObject({
+    paymentLimitCents: 100_00,
+  });
+});
+
+test('a lost phone that only gets notifications can still be signed out', async () => {
+  const customer = await backend.customer();
+  const phone = backend.visitor();
+  const registration = {
+    body: { installationId: 'the-lost-phone-01' },
+    headers: { 'device-name': 'Lost' },
+  };
+  phone.token = (await customer.call('PUT /push/device', registration)).token;
+  await backend.wait({ days: 1 });
+  const params = (await customer.call('GET /security')).devices.find(
+    ({ name }) => name === 'Lost',
+  );
+  await customer.call('DELETE /security/devices/:id', { params });
+  expect(await phone.refusal('GET /push/notifications')).toBe('401 no_session');
+});

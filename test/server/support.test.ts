@@ -161,3 +161,19 @@ test('an invitation works once, and a removed member is out at once', async () =
     code: 'sign_in_failed',
   });
 });
+
+test('a thread that its agent has left unanswered goes back to the others', async () => {
+  const customer = await backend.customer();
+  const { threadId: id } = await customer.call('POST /support/messages', {
+    body: { text: 'Anyone?' },
+  });
+  await (
+    await backend.staff('agent')
+  ).call('POST /staff/threads/:id/claim', { params: { id } });
+  await backend.wait({ minutes: 31 });
+  const colleague = await backend.staff('supervisor');
+  expect((await colleague.call('GET /staff/threads')).items).toContainEqual(
+    expect.objectContaining({ id, status: 'waiting' }),
+  );
+  await colleague.call('POST /staff/threads/:id/claim', { params: { id } });
+});

@@ -64,7 +64,7 @@ export async function startFakeBackend({
     goTo: (day: string, hour = 10, minute = 0) =>
       sandbox.moveClock(instantOf(day, hour, minute)),
     wait: (elapsed: Elapsed) => sandbox.moveClock(after(bank.now, elapsed)),
-    settle: () => bank.jobs.flush({ retries: true }),
+    settle: () => bank.jobs.flush({ everything: true }),
     sql: (text: string, values?: unknown[]) =>
       queryOnce(database.url, text, values),
     ...everyTable(database.url),

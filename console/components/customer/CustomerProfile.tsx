@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { CustomerFile } from '@galet/contract/api';
-import { formatIban } from '@galet/contract/iban';
+import { formatIban } from '@galet/contract/format';
 import { PLAN_NAMES } from '@galet/contract/plans';
 import { DetailRows } from '../../../src/components/common/DetailRows';
 import { Money } from '../../../src/components/common/Money';

@@ -43,7 +43,10 @@ function Verdict({ review, decision, ...button }: VerdictProps): ReactNode {
       question={t(`${words}.question`, { name })}
       consequence={t(`${words}.${kind}`)}
       command={useDecision(t(`${words}.done`, { name }))}
-      request={{ params: { id }, body: decision }}
+      request={{
+        params: { id },
+        body: { ...decision, submittedAt: review.submittedAt },
+      }}
     />
   );
 }

@@ -12,6 +12,7 @@ import {
   listOf,
   Tier,
   TypedCode,
+  namesAField,
   type RouteTable,
 } from './common';
 import { Failure } from './transactions';
@@ -56,7 +57,8 @@ export const CardChange = z
     contactless: z.boolean(),
     abroad: z.boolean(),
   })
-  .partial();
+  .partial()
+  .refine(namesAField);
 export type CardChange = z.infer<typeof CardChange>;
 
 export const CardSecrets = z.object({

@@ -9,6 +9,7 @@ import {
   listOf,
   Month,
   SpendCategory,
+  namesAField,
   type RouteTable,
 } from './common';
 
@@ -45,7 +46,9 @@ export const NewGoal = z.object({
 });
 export type NewGoal = z.infer<typeof NewGoal>;
 
-export const GoalChange = NewGoal.omit({ kind: true }).partial();
+export const GoalChange = NewGoal.omit({ kind: true })
+  .partial()
+  .refine(namesAField);
 export type GoalChange = z.infer<typeof GoalChange>;
 
 export const BudgetGoal = z.object({

@@ -61,6 +61,11 @@ export const MessageText = WellFormed.overwrite(text =>
   .min(1)
   .max(TERMS.messageMaxLength);
 
+/** For a change whose fields are all optional: naming none of them is a mistake, not a success. */
+export function namesAField(change: object): boolean {
+  return Object.keys(change).length > 0;
+}
+
 export const Paging = z.object({
   cursor: Id.optional(),
   limit: z.coerce.number<number>().int().min(1).max(100).default(30),

@@ -8,6 +8,7 @@ import {
   Id,
   listOf,
   Paging,
+  namesAField,
   type RouteTable,
 } from './common';
 
@@ -25,7 +26,8 @@ export type Mandate = z.infer<typeof Mandate>;
 
 export const CreditorRule = z
   .object({ blocked: z.boolean(), capCents: Amount.nullable() })
-  .partial();
+  .partial()
+  .refine(namesAField);
 export type CreditorRule = z.infer<typeof CreditorRule>;
 
 export const DirectDebit = z.object({

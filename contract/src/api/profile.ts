@@ -16,6 +16,10 @@ import { Home } from './transactions';
 
 export const User = Identity.extend({
   id: Id,
+  /** The latest passkey, as `GET /security` lists it. */
+  passkeyId: Id.nullable(),
+  /** The phone in groups, for people to read. */
+  displayPhone: z.string(),
   /** The residence on one line. */
   address: z.string(),
   language: z.enum(LANGUAGES),

@@ -42,11 +42,14 @@ export const RetakeReason = z.enum([
 ]);
 export type RetakeReason = z.infer<typeof RetakeReason>;
 
+/** Naming the review's `submittedAt` refuses the decision if it has since been sent again. */
+const AsRead = z.object({ submittedAt: Instant.optional() });
+
 export const Decision = z.discriminatedUnion('outcome', [
   /** A recovery names the candidate that it gives access to. */
-  z.object({ outcome: z.literal('approve'), customerId: Id.optional() }),
-  z.object({ outcome: z.literal('ask_again'), reason: RetakeReason }),
-  z.object({ outcome: z.literal('refuse') }),
+  AsRead.extend({ outcome: z.literal('approve'), customerId: Id.optional() }),
+  AsRead.extend({ outcome: z.literal('ask_again'), reason: RetakeReason }),
+  AsRead.extend({ outcome: z.literal('refuse') }),
 ]);
 export type Decision = z.infer<typeof Decision>;
 

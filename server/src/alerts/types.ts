@@ -24,6 +24,7 @@ export const ALERT_TYPES = {
   card_ordered: title('cards', 'Card on its way', 'Carte en route'),
 
   account_closed: title('money', 'Account closed', 'Compte clôturé'),
+  payee_needed: title('money', 'Money is waiting', 'De l’argent vous attend'),
   money_received: title('money', 'Money received', 'Argent reçu'),
   deposit_failed: title('money', 'Deposit failed', 'Versement échoué'),
   negative_balance: title('money', 'Balance below zero', 'Solde négatif'),
@@ -79,6 +80,11 @@ export const ALERT_TYPES = {
     'Nouveau code d’urgence',
   ),
   emergency_block: title('security', 'Emergency block', 'Blocage d’urgence'),
+  recovery_approved: title(
+    'security',
+    'Recovery under way',
+    'Récupération en cours',
+  ),
   account_recovered: title('security', 'Account recovered', 'Compte récupéré'),
   phone_changed: title('security', 'Phone number changed', 'Numéro modifié'),
   address_changed: title('security', 'Address changed', 'Adresse modifiée'),

@@ -73,6 +73,13 @@ export async function startSession(
     idleMinutes,
     expiresAt,
   });
+  if (role === 'customer') {
+    await tx.db
+      .deleteFrom('sessions')
+      .where('loginId', '=', loginId)
+      .where('scope', '=', 'draft')
+      .execute();
+  }
   tx.announce(loginId, 'security');
   return { token, userId: loginId, role };
 }

@@ -63,7 +63,7 @@ export async function updateCard(
 ): Promise<void> {
   await tx.db
     .updateTable('cards')
-    .set({ ...change, id: card.id })
+    .set(change)
     .where('id', '=', card.id)
     .execute();
   tx.announce(card.customerId, 'cards', 'account');

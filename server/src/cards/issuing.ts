@@ -41,13 +41,31 @@ export const cardWorker = eachJob(SAVE_CARD, async (bank, { cardId }) => {
   );
 });
 
+/** During a recovery's hold a new card takes the limits of the one before it, not the ceilings. */
+async function frozenLimits(
+  tx: Tx,
+  customerId: string,
+  kind: Card['kind'],
+): Promise<Limits | undefined> {
+  if (!holdUntil(await customerOf(tx, customerId), 'recovery', tx.now)) {
+    return undefined;
+  }
+  const cards = await tx.db
+    .selectFrom('cards')
+    .selectAll()
+    .where('customerId', '=', customerId)
+    .orderBy('id', 'desc')
+    .execute();
+  return cards.find(card => card.kind === kind) ?? cards[0];
+}
+
 export async function issueCard(
   tx: Tx,
   { customerId, planCode }: Holder,
   kind: Card['kind'],
-  limits?: Limits,
 ): Promise<Pick<CardRow, 'id' | 'customerId'>> {
   const id = newId();
+  const limits = await frozenLimits(tx, customerId, kind);
   await tx.db
     .insertInto('cards')
     .values({
@@ -135,7 +153,7 @@ export async function checkActivation(
   return card;
 }
 
-/** Reporting a card must never be a way round a hold: the new one keeps what the hold froze. */
+/** During an emergency hold the new card starts blocked, or reporting a card would undo the block. */
 export async function replaceCard(
   tx: Tx,
   { card, account }: LockedCard,
@@ -143,12 +161,7 @@ export async function replaceCard(
   const customer = await customerOf(tx, card.customerId);
   await updateCard(tx, card, { status: 'cancelled' });
   tx.enqueue(SAVE_CARD, { cardId: card.id });
-  const replacement = await issueCard(
-    tx,
-    account,
-    card.kind,
-    holdUntil(customer, 'recovery', tx.now) ? card : undefined,
-  );
+  const replacement = await issueCard(tx, account, card.kind);
   if (card.kind === 'virtual' && holdUntil(customer, 'emergency', tx.now)) {
     await updateCard(tx, replacement, { status: 'blocked' });
   }

@@ -118,7 +118,8 @@ export async function windDown(tx: Tx, customerId: string): Promise<void> {
     return;
   }
   const position = await positionOf(tx, customerId, payeeId);
-  const mustWait = closingObstacles(position, tx.now).length > 0;
+  const obstacles = closingObstacles(position, tx.now);
+  const mustWait = obstacles.length > 0;
   // Money that moves brings the next try by itself; only these obstacles pass with time alone.
   const ends = [
     position.payee?.cappedUntil,
@@ -134,7 +135,19 @@ export async function windDown(tx: Tx, customerId: string): Promise<void> {
     .execute();
   tx.announce(customerId, 'profile', 'account');
   if (mustWait) {
-    return;
+    const asks = obstacles.filter(({ code }) => code === 'payee_needed');
+    return raiseAlerts(
+      tx,
+      ...asks.map(
+        ask =>
+          ({
+            ...ask,
+            customerId,
+            type: 'payee_needed',
+            occasion: String(position.netCents),
+          }) as const,
+      ),
+    );
   }
   if (account.status === 'closing') {
     await stopEverything(books, customerId);

@@ -98,7 +98,7 @@ async function unusualSpendAlerts(
         union all ${lessDebits} and (occurred_at, id) >= (spend.occurred_at, spend.id)
       ) parts
     ) earlier
-    where id = ${anyOf(transactionIds)} and status <> 'failed' and earlier_count > 0
+    where id = ${anyOf(transactionIds)} and status <> 'failed' and kind <> 'fee' and earlier_count > 0
       and -amount_cents * earlier_count::numeric > earlier_cents * ${sql.lit(TERMS.unusualSpendFactor)}
     order by id`.execute(db);
 

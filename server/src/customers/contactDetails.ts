@@ -5,6 +5,7 @@ import { openBooks } from '../ledger/Books';
 import { requireCountry } from '../onboarding/identity';
 import { spendCode, type Proof } from '../sms/codes';
 import { readPhone } from '../sms/phoneNumbers';
+import { warnBySms } from '../sms/texts';
 import { addressOf, customerOf, profileOf, updateCustomer } from './customers';
 import { requireNoHold } from './holds';
 
@@ -63,6 +64,10 @@ export async function changePhone(
   proof: Proof,
 ): Promise<User> {
   await spendCode(tx, proof);
+  await warnBySms(tx, customerId, {
+    en: 'Your Galet account now uses another number. If this was not you, contact Support in the app.',
+    fr: 'Votre compte Galet utilise désormais un autre numéro. Si ce n’était pas vous, contactez le service client dans l’application.',
+  });
   const user = await amendIdentity(tx, customerId, { phone: proof.phone });
   await raiseAlerts(tx, {
     customerId,

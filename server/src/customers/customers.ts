@@ -1,8 +1,11 @@
 import { sql, type Updateable } from 'kysely';
 import type { Identity, User } from '@galet/contract/api';
+import { passkeysOf } from '../auth/passkeys';
 import type { Reader, Tx } from '../bank';
+import { inOrder, takeTurns } from '../db/transaction';
 import { refusals } from '../http/Refusal';
 import { found } from '../http/refusals';
+import { formatPhone } from '../sms/phoneNumbers';
 import type { CustomerTables } from './tables';
 
 /** A customer past step 2 of the application. */
@@ -59,11 +62,12 @@ export async function updateCustomer(
 
 /** Call it only once the caller has proved the number, or it would tell strangers who banks here. */
 export async function requireFreePhone(
-  { db }: Reader,
+  tx: Tx,
   phone: string,
   customerId: string,
 ): Promise<void> {
-  const holders = await db
+  await inOrder(tx, [takeTurns(phone)]);
+  const holders = await tx.db
     .selectFrom('customers')
     .innerJoin('accounts', 'accounts.customerId', 'customers.id')
     .select(['customers.id', 'kind', 'status'])
@@ -79,18 +83,20 @@ export async function requireFreePhone(
   }
 }
 
-export function presentCustomer(customer: Customer): User {
+export async function profileOf(reader: Reader, id: string): Promise<User> {
+  const [customer, passkeys] = await Promise.all([
+    customerOf(reader, id),
+    passkeysOf(reader, id),
+  ]);
   return {
     ...customer.identity,
-    id: customer.id,
+    id,
+    passkeyId: passkeys.at(-1)?.id ?? null,
+    displayPhone: formatPhone(customer.identity.phone),
     address: addressOf(customer.identity),
     language: customer.language,
     kycStatus: customer.kycStatus,
     createdAt: customer.createdAt.toISOString(),
     deletionRequestedAt: customer.deletionRequestedAt?.toISOString() ?? null,
   };
-}
-
-export async function profileOf(reader: Reader, id: string): Promise<User> {
-  return presentCustomer(await customerOf(reader, id));
 }

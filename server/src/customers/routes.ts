@@ -23,9 +23,9 @@ export const customerRoutes: Route[] = [
   }),
   command('POST /me/phone-code', {
     access: CUSTOMER,
-    async prepare(bank, { userId, body, request }) {
+    async prepare(bank, { userId, body }) {
       const proof = await newPhoneProof(bank, userId, body.phone);
-      await countSms(bank, proof.phone, request.ip);
+      await countSms(bank, proof.phone, userId);
       return proof;
     },
     run: (tx, { language }, proof) => sendCode(tx, proof, language),
@@ -35,7 +35,10 @@ export const customerRoutes: Route[] = [
     async prepare(bank, { userId, body }) {
       const proof = await newPhoneProof(bank, userId, body.phone);
       await checkCode(bank, proof, body.code);
-      await requireFreePhone(bank, proof.phone, userId);
+      return proof;
+    },
+    async check(tx, { userId }, proof) {
+      await requireFreePhone(tx, proof.phone, userId);
       return proof;
     },
     passkey: ({ phone }) => ({

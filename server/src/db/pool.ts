@@ -71,3 +71,14 @@ export function queryBuilderOn(connection: Connection): Db {
     plugins: [camelCase],
   });
 }
+
+export function isDatabaseUnreachable({
+  code = '',
+  message,
+}: NodeJS.ErrnoException): boolean {
+  // The driver gives its own connection errors no code.
+  return (
+    /^(ECONN|ETIMEDOUT|EPIPE|08|53300|57P)/.test(code) ||
+    /^Connection terminated|trying to connect|not queryable/.test(message)
+  );
+}

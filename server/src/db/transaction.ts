@@ -45,9 +45,11 @@ async function attempt<Result>(
       db,
       client,
       now: at ?? bank.now,
+      backdated: at !== undefined,
       clock: bank.clock,
       settings: bank.settings,
-      enqueue: (job, data) => jobs.push({ name: job.name, data }),
+      enqueue: (job, data) =>
+        jobs.push({ id: job.idOf?.(data), name: job.name, data }),
       announce: (audience, ...topics) => changes.push([audience, topics]),
     });
     await bank.jobs.insert(client, jobs);

@@ -1,12 +1,13 @@
 import type { List } from '@galet/contract/api';
 import type { Language } from '@galet/contract/language';
 import { listAlerts } from '../alerts/inbox';
+import { alertSettingsOf } from '../alerts/settings';
 import { listAssistantMessages } from '../assistant/history';
 import type { Session } from '../auth/sessions';
 import type { Reader } from '../bank';
 import { listCards } from '../cards/list';
 import { listGoals } from '../coach/goals';
-import { profileOf } from '../customers/customers';
+import { customerOf, profileOf } from '../customers/customers';
 import { everyPage, newestFirst, type Page } from '../db/paging';
 import { listDebits, listMandates } from '../debits/list';
 import { listPayees } from '../payees/payees';
@@ -49,6 +50,18 @@ export async function* personalData(
     savings: await findSavings(reader, id),
     plan: await planOverviewOf(reader, id),
     cards: await listCards(reader, id),
+    cancelledCards: await db
+      .selectFrom('cards')
+      .select(['id', 'kind', 'last4'])
+      .where('customerId', '=', id)
+      .where('status', '=', 'cancelled')
+      .execute(),
+    recoveries: await db
+      .selectFrom('recoveries')
+      .select('claim')
+      .where('customerId', '=', id)
+      .execute(),
+    alertSettings: alertSettingsOf(await customerOf(reader, id)),
     payees: await listPayees(reader, id),
     mandates: await listMandates(reader, id),
     goals: (await listGoals(reader, id)).items,

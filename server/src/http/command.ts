@@ -1,3 +1,4 @@
+import type { FastifyRequest } from 'fastify';
 import type { Answer, RouteName } from '@galet/contract/api';
 import {
   askConfirmation,
@@ -19,6 +20,8 @@ interface Steps<Name extends RouteName, Prepared, Checked> extends Guard {
   movesMoney?: true;
   /** The answer holds a token or a code, so it is never stored for replay. */
   secret?: true;
+  /** Reads a body that is not JSON. */
+  readBody?(request: FastifyRequest): Promise<unknown>;
   /** Before the transaction: calls outside, and counts that must survive a refusal. */
   prepare?(bank: Bank, call: Call<Name>, signed: boolean): Promise<Prepared>;
   /** Locks, reads and applies the rules. It changes nothing. */
@@ -60,6 +63,7 @@ export function command<
     movesMoney,
     mayAskPasskey: passkey !== undefined,
     async handle(bank, request, reply) {
+      request.body = (await steps.readBody?.(request)) ?? request.body;
       const call = callOf<Name>(request);
       const fingerprint = digest(
         JSON.stringify([name, call.params, call.body]),

@@ -1,4 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDatabaseUnreachable } from '../db/pool';
 import { ProcessorUnavailable } from '../processor/client';
 import { languageOf } from './headers';
 import { Refusal } from './Refusal';
@@ -17,7 +18,9 @@ function asRefusal(error: Error, request: FastifyRequest): Refusal {
     'request failed',
   );
   return refuseRequest(
-    error instanceof ProcessorUnavailable ? 'unavailable' : 'server_error',
+    error instanceof ProcessorUnavailable || isDatabaseUnreachable(error)
+      ? 'unavailable'
+      : 'server_error',
   );
 }
 

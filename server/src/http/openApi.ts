@@ -79,7 +79,7 @@ export function describeRoute({
   });
 }
 
-export async function serveOpenApi(app: FastifyInstance): Promise<void> {
+export async function collectDescriptions(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
@@ -91,13 +91,4 @@ export async function serveOpenApi(app: FastifyInstance): Promise<void> {
     // A route appears when it describes itself.
     transform: ({ url }) => ({ url, schema: { hide: true } }),
   });
-  app.get(
-    '/openapi.json',
-    {
-      config: {
-        swaggerTransform: describedAs({ summary: 'This description' }),
-      },
-    },
-    () => app.swagger(),
-  );
 }

@@ -1,4 +1,6 @@
+import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
+import { ById } from '@galet/contract/api';
 import type { Reader } from '../bank';
 import { found } from './refusals';
 
@@ -30,4 +32,17 @@ export async function requireOwnRow(
     db,
   );
   found(rows.find(({ owner }) => owner === userId));
+}
+
+export function requireOwnParam(
+  reader: Reader,
+  table: OwnedTable,
+): (request: FastifyRequest) => Promise<void> {
+  return async ({ params, session }) =>
+    requireOwnRow(
+      reader,
+      table,
+      found(ById.safeParse(params).data).id,
+      session.loginId,
+    );
 }

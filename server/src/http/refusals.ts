@@ -8,6 +8,11 @@ export const refuseRequest = refusals({
     ...cause,
     field,
   }),
+  amount_out_of_range: (cause: Words, field?: string) => ({
+    status: 422,
+    ...cause,
+    field,
+  }),
   unreadable_request: {
     status: 400,
     en: 'This request could not be read. Nothing was changed.',

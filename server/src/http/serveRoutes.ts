@@ -8,7 +8,7 @@ import { ById, ROUTES, type RouteSchema } from '@galet/contract/api';
 import type { Bank } from '../bank';
 import { createDoor } from './door';
 import { describeRoute } from './openApi';
-import { requireOwnRow } from './ownership';
+import { requireOwnParam } from './ownership';
 import { refuseRequest } from './refusals';
 import type { Download, Route } from './route';
 import { parseJson, validated } from './validation';
@@ -72,15 +72,8 @@ export async function serveRoutes(
       },
       config: { swaggerTransform: describeRoute(route) },
       onRequest: door(route),
+      preValidation: owns ? [requireOwnParam(bank, owns)] : [],
       async handler(request, reply) {
-        if (owns) {
-          await requireOwnRow(
-            bank,
-            owns,
-            (request.params as { id: string }).id,
-            request.session.loginId,
-          );
-        }
         const answer = await route.handle(bank, request, reply);
         if (reply.sent) {
           return reply;

@@ -4,8 +4,12 @@ import { LIMITS } from '../limits';
 import { inEach, type Words } from '../text/words';
 import { refuseRequest } from './refusals';
 
+function isAboutEuros({ path }: z.core.$ZodIssue): boolean {
+  return String(path.at(-1)).endsWith('Cents');
+}
+
 function causeOf(issue: z.core.$ZodIssue): Words {
-  const isEuros = String(issue.path.at(-1)).endsWith('Cents');
+  const isEuros = isAboutEuros(issue);
   const figure = (value: number | bigint): Words =>
     inEach((say, language) =>
       isEuros
@@ -63,8 +67,9 @@ export function validated<Schema extends z.ZodType>(
   const result = schema.safeParse(value);
   const issue = result.error?.issues[0];
   if (issue) {
+    const isOutOfRange = isAboutEuros(issue) && issue.code.startsWith('too_');
     throw refuseRequest(
-      'invalid_request',
+      isOutOfRange ? 'amount_out_of_range' : 'invalid_request',
       causeOf(issue),
       issue.path.join('.') || undefined,
     );

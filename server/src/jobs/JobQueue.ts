@@ -5,18 +5,22 @@ import { send } from '../db/pool';
 import type { QueuedJob, Worker } from './job';
 
 const POLL_MS = 2000;
+/** Of jobs that queue jobs: a payout ends a closing, whose own payout bounces, which alerts. */
+const LONGEST_CHAIN = 6;
 const GATHER_MS = 200;
 const BATCH_SIZE = { gathered: 50, single: 25 };
 const RETRY_POLICY = {
   retryLimit: 25,
   retryDelay: 1,
   retryBackoff: true,
-  expireInSeconds: 30,
+  expireInSeconds: 15,
 };
 
 interface Lane {
   worker: Worker;
-  draining: Promise<number>;
+  draining: Promise<void>;
+  /** A drain is lined up and has not fetched yet, so it will see any job queued now. */
+  linedUp?: boolean;
   wakeUp?: NodeJS.Timeout;
 }
 
@@ -35,14 +39,14 @@ export class JobQueue {
       connectionString: databaseUrl,
       max: 2,
       schedule: false,
-      maintenanceIntervalSeconds: 10,
+      maintenanceIntervalSeconds: 5,
     });
     this.boss.on('error', error =>
       this.bank().log.warn({ err: error }, 'job queue'),
     );
     this.lanes = workers.map(worker => ({
       worker,
-      draining: Promise.resolve(0),
+      draining: Promise.resolve(),
     }));
   }
 
@@ -91,16 +95,15 @@ export class JobQueue {
     return counts.reduce((total, count) => total + count);
   }
 
-  /** Runs every waiting job, and those they queue. `retries` adds the failed ones that wait for their turn. */
-  async flush({ retries = false } = {}): Promise<void> {
-    const counts = await Promise.all(
-      this.lanes.map(lane => this.drainNext(lane, retries)),
-    );
-    if (
-      counts.some(count => count > 0) ||
-      this.lanes.some(lane => lane.wakeUp)
-    ) {
-      await this.flush();
+  /** Waits for the jobs that this process has queued, and those they queue. `everything` adds others' and failed ones. */
+  async flush({ everything = false } = {}): Promise<void> {
+    for (let round = 0; round < LONGEST_CHAIN; round++) {
+      const all = everything && round === 0;
+      await Promise.all(
+        this.lanes.map(lane =>
+          all || lane.wakeUp ? this.drainNext(lane, all) : lane.draining,
+        ),
+      );
     }
   }
 
@@ -113,43 +116,38 @@ export class JobQueue {
     }
   }
 
-  private drainNext(lane: Lane, retries: boolean): Promise<number> {
-    lane.draining = lane.draining
-      .then(() => {
-        clearTimeout(lane.wakeUp);
-        lane.wakeUp = undefined;
-        return this.drain(lane.worker, retries);
-      })
-      .catch(error => {
-        this.bank().log.warn({ err: error }, 'job queue');
-        return 0;
-      });
+  private drainNext(lane: Lane, ignoreStartAfter: boolean): Promise<void> {
+    clearTimeout(lane.wakeUp);
+    lane.wakeUp = undefined;
+    if (ignoreStartAfter || !lane.linedUp) {
+      lane.linedUp = true;
+      lane.draining = lane.draining
+        .then(() => {
+          lane.linedUp = false;
+          return this.drain(lane.worker, ignoreStartAfter);
+        })
+        .catch(error => this.bank().log.warn({ err: error }, 'job queue'));
+    }
     return lane.draining;
   }
 
   private async drain(
     worker: Worker,
     ignoreStartAfter: boolean,
-  ): Promise<number> {
+  ): Promise<void> {
     const batchSize = worker.gathers ? BATCH_SIZE.gathered : BATCH_SIZE.single;
     const jobs = await this.boss.fetch<object>(worker.name, {
       batchSize,
       ignoreStartAfter,
     });
-    if (jobs.length === 0) {
-      return 0;
-    }
-    const groups = worker.gathers ? [jobs] : jobs.map(job => [job]);
+    const groups =
+      worker.gathers && jobs.length > 0 ? [jobs] : jobs.map(job => [job]);
     const outcomes = await Promise.all(
       groups.map(group => this.run(worker, group)),
     );
-    const more = jobs.length === batchSize && this.poll !== undefined;
-    return (
-      jobs.length +
-      (more
-        ? await this.drain(worker, ignoreStartAfter && outcomes.every(Boolean))
-        : 0)
-    );
+    if (jobs.length === batchSize && this.poll) {
+      await this.drain(worker, ignoreStartAfter && outcomes.every(Boolean));
+    }
   }
 
   private async run(

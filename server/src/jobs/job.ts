@@ -2,11 +2,12 @@ import type { Bank } from '../bank';
 
 export interface Job<Data extends object> {
   name: string;
-  /** Carries the type alone. */
-  data?: Data;
+  /** A uuid. While a job with this id waits, another is not queued. */
+  idOf?(data: Data): string;
 }
 
 export interface QueuedJob {
+  id?: string;
   name: string;
   data: object;
 }

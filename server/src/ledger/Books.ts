@@ -6,7 +6,7 @@ import { refusals } from '../http/Refusal';
 import { found } from '../http/refusals';
 import { dayOf } from '../time/paris';
 import { lockAccounts, type Account, type Customers } from './accounts';
-import { CLOSING_CHANGED } from './followUps';
+import { nudgeClosing } from './followUps';
 import { Journal, newRow, type Movement } from './Journal';
 import type { House, LedgerTables, TransactionRow } from './tables';
 
@@ -150,7 +150,7 @@ export class Books {
         account.kind === 'savings' ? 'savings' : 'coach',
       );
       if (account.kind === 'current' && account.status !== 'open') {
-        tx.enqueue(CLOSING_CHANGED, { customerId });
+        statements.push(...nudgeClosing(tx, customerId));
       }
       return { id, balanceCents, heldCents, owedCents, interestBasis };
     });

@@ -1,3 +1,5 @@
+import type { Tx } from '../bank';
+import type { Statement } from '../db/transaction';
 import type { Job } from '../jobs/job';
 
 /** Spending that is new or has changed, for the coach to weigh after the payment is answered. */
@@ -13,3 +15,17 @@ export const MONEY_RECEIVED: Job<{ transactionIds: string[] }> = {
 export const CLOSING_CHANGED: Job<{ customerId: string }> = {
   name: 'closing-changed',
 };
+
+/** In due work the closing falls due too, at that same instant; a job would run at today's date. */
+export function nudgeClosing(tx: Tx, customerId: string): Statement[] {
+  if (tx.backdated) {
+    return [
+      tx.db
+        .updateTable('closings')
+        .set({ retryAt: tx.now })
+        .where('id', '=', customerId),
+    ];
+  }
+  tx.enqueue(CLOSING_CHANGED, { customerId });
+  return [];
+}

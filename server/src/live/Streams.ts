@@ -12,6 +12,8 @@ const EXPIRY_CHECK_MS = 1000;
 
 interface Stream {
   sessionId: string;
+  /** A draft's token hears of its application and nothing else. */
+  isDraft: boolean;
   expiresAt: Date;
   audiences: string[];
   response: ServerResponse;
@@ -61,6 +63,7 @@ export class Streams {
       : [session.loginId];
     const stream = {
       sessionId: session.id,
+      isDraft: session.role === 'draft',
       expiresAt: session.expiresAt,
       audiences,
       response,
@@ -93,7 +96,8 @@ export class Streams {
     }
     const message = `data: ${JSON.stringify({ topics } satisfies LiveEvent)}\n\n`;
     for (const stream of streams) {
-      if (!stream.response.write(message)) {
+      const hears = !stream.isDraft || topics.includes('application');
+      if (hears && !stream.response.write(message)) {
         this.end(stream);
       }
     }

@@ -77,7 +77,8 @@ export async function applicationOf(
     plan: planCode,
     kycStatus,
     step,
-    identity,
+    // A draft's token must not follow the customer's details once the account is open.
+    identity: kycStatus === 'approved' ? null : identity,
     reviewReason,
     deposit,
     today: dayOf(reader.now),

@@ -3,8 +3,9 @@ import type { PlanCode } from '@galet/contract/plans';
 import { TERMS } from '@galet/contract/terms';
 import type { Tx } from '../bank';
 import { issueCard } from '../cards/issuing';
-import { updateCustomer } from '../customers/customers';
+import { requireFreePhone, updateCustomer } from '../customers/customers';
 import { dueWork } from '../due/dueWork';
+import { found } from '../http/refusals';
 import { newAccount } from '../ledger/newAccount';
 import { after } from '../time/clock';
 import { nextMonthStart } from '../time/paris';
@@ -63,11 +64,12 @@ export async function decideApplication(
   id: string,
   decision: Decision,
 ): Promise<void> {
-  const { planCode } = await lockApplication(tx, id);
+  const { planCode, identity } = await lockApplication(tx, id);
   await updateCustomer(tx, id, { kycStatus: KYC_STATUSES[decision.outcome] });
   tx.announce(id, 'application');
   switch (decision.outcome) {
     case 'approve':
+      await requireFreePhone(tx, found(identity).phone, id);
       return openAccount(tx, id, planCode);
     case 'ask_again':
       return handBack(tx, id, {

@@ -1,5 +1,5 @@
 import type { Payee } from '@galet/contract/api';
-import { formatIban } from '@galet/contract/iban';
+import { formatIban } from '@galet/contract/format';
 import { TERMS } from '@galet/contract/terms';
 import type { Detail } from '../auth/confirmation';
 import type { Reader, Tx } from '../bank';

@@ -2,18 +2,24 @@ import { APPLICANT, RECOVERING, REVIEWER } from '../http/access';
 import { command } from '../http/command';
 import { countUse } from '../http/rates';
 import { query, type Route } from '../http/route';
+import { draftAt } from '../onboarding/application';
 import { addApplicationPhotos } from '../onboarding/steps';
 import { addRecoveryPhotos } from '../recovery/recovery';
 import { logStaffAction } from '../staff/log';
 import { openPhoto } from './photos';
-import { readUploadedPhotos } from './upload';
+import { cleanPhotos, readUpload, type Upload } from './upload';
 
 export const photoRoutes: Route[] = [
   command('POST /kyc/documents', {
     access: [...APPLICANT, ...RECOVERING],
-    async prepare(bank, { userId, request }) {
+    readBody: readUpload,
+    async prepare(bank, { userId, session, request }) {
+      // Decoding is costly, so it waits for a proved phone; a recovery starts with one.
+      if (session.role !== 'recovering') {
+        await draftAt(bank, userId, 'documents');
+      }
       await countUse(bank, 'uploadsByLogin', userId);
-      return readUploadedPhotos(request);
+      return cleanPhotos(request.body as Upload);
     },
     run: (tx, { userId, session }, photos) =>
       (session.role === 'recovering'

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type { FastifyError, FastifyRequest } from 'fastify';
 import sharp from 'sharp';
 import { ROUTES } from '@galet/contract/api';
@@ -34,10 +35,15 @@ const refuse = refusals({
   }),
 });
 
-async function readFiles(
-  request: FastifyRequest,
-): Promise<Map<string, Buffer>> {
-  const files = new Map<string, Buffer>();
+/** As JSON it is its files' digests, which is what an idempotency key is held to. */
+export class Upload extends Map<string, Buffer> {
+  toJSON(): string[] {
+    return KINDS.map(kind => hash('sha256', this.get(kind) ?? ''));
+  }
+}
+
+export async function readUpload(request: FastifyRequest): Promise<Upload> {
+  const files = new Upload();
   try {
     for await (const part of request.files({
       limits: { files: KINDS.length, fields: 0, fileSize: TERMS.photoMaxBytes },
@@ -74,10 +80,7 @@ async function reencode(bytes: Buffer): Promise<Buffer | null> {
     .catch(() => null);
 }
 
-export async function readUploadedPhotos(
-  request: FastifyRequest,
-): Promise<CleanPhoto[]> {
-  const files = await readFiles(request);
+export async function cleanPhotos(files: Upload): Promise<CleanPhoto[]> {
   const photos: CleanPhoto[] = [];
   for (const kind of KINDS) {
     const bytes = files.get(kind);

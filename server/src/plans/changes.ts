@@ -13,12 +13,12 @@ import { LIMIT_NAMES } from '../cards/controls';
 import { cardStatesOf } from '../cards/usage';
 import { refusals } from '../http/Refusal';
 import type { Account } from '../ledger/accounts';
-import { openCustomerBooks } from '../ledger/Books';
 import { en, fr, inEach, type Words } from '../text/words';
 import { firstOfNextMonth } from '../time/days';
 import { dayOf } from '../time/paris';
 import { optionRowsOf, saveOption, type OptionRow } from './optionRows';
 import { loweredLimits, planOverviewOf, presentOption } from './overview';
+import { lockRenewedPlan } from './renewal';
 
 export const OPTION_NAMES: Record<OptionCode, Words> = {
   insurance: { en: 'Insurance', fr: 'Assurance' },
@@ -71,7 +71,7 @@ export async function checkPlanChange(
   customerId: string,
   plan: PlanCode,
 ): Promise<CheckedPlanChange> {
-  const { account } = await openCustomerBooks(tx, customerId);
+  const { account } = await lockRenewedPlan(tx, customerId);
   if (plan === account.planCode) {
     throw refuse('same_plan', plan);
   }
@@ -100,7 +100,7 @@ export async function setPendingPlan(
   customerId: string,
   pendingPlan: PlanCode | null,
 ): Promise<PlanOverview> {
-  await openCustomerBooks(tx, customerId);
+  await lockRenewedPlan(tx, customerId);
   await tx.db
     .updateTable('plans')
     .set({ pendingPlan })
@@ -125,7 +125,7 @@ export async function checkOption(
   code: OptionCode,
   active: boolean,
 ): Promise<CheckedOption> {
-  const { books, account } = await openCustomerBooks(tx, customerId);
+  const { books, account } = await lockRenewedPlan(tx, customerId);
   const row = (await optionRowsOf(tx, [customerId])).find(
     option => option.code === code,
   );

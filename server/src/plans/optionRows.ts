@@ -2,6 +2,7 @@ import { sumOf } from '@galet/contract/money';
 import {
   isIncluded,
   OPTION_FEES_CENTS,
+  PLANS,
   type OptionCode,
   type PlanCode,
 } from '@galet/contract/plans';
@@ -65,4 +66,8 @@ export async function saveOption(
     .execute();
   tx.announce(customerId, 'plan', 'transfers', 'coach');
   return row;
+}
+
+export function monthlyFeeCents(plan: PlanCode, chosen: OptionCode[]): number {
+  return PLANS[plan].monthlyFeeCents + optionFeesCents(plan, chosen);
 }

@@ -11,7 +11,6 @@ import {
   OPTION_CODES,
   OPTION_FEES_CENTS,
   PLAN_CODES,
-  PLANS,
   type OptionCode,
   type PlanCode,
 } from '@galet/contract/plans';
@@ -23,7 +22,7 @@ import { firstOfNextMonth } from '../time/days';
 import { dayOf } from '../time/paris';
 import {
   chosenOptions,
-  optionFeesCents,
+  monthlyFeeCents,
   optionRowsOf,
   type OptionRow,
 } from './optionRows';
@@ -50,9 +49,10 @@ async function subscriptionOf(
     optionRowsOf(reader, [customerId]),
   ]);
   const nextPlan = pendingPlan ?? account.planCode;
-  const feeCents =
-    PLANS[nextPlan].monthlyFeeCents +
-    optionFeesCents(nextPlan, chosenOptions(options, customerId));
+  const feeCents = monthlyFeeCents(
+    nextPlan,
+    chosenOptions(options, customerId),
+  );
   return {
     account,
     options,

@@ -6,7 +6,11 @@ import { fitCardsToPlan } from '../cards/issuing';
 import { anyOf, insertRows, updateRows } from '../db/bulk';
 import { dueWork } from '../due/dueWork';
 import { availableCents, type Account } from '../ledger/accounts';
-import { openBooks } from '../ledger/Books';
+import {
+  openBooks,
+  openCustomerBooks,
+  type CustomerBooks,
+} from '../ledger/Books';
 import { en, fr } from '../text/words';
 import { monthOf } from '../time/days';
 import { dayOf, nextMonthStart } from '../time/paris';
@@ -16,7 +20,7 @@ import {
   optionRowsOf,
   saveOption,
 } from './optionRows';
-import { chargeFee } from './owedFee';
+import { chargeFee, collectOwedFee } from './owedFee';
 import type { PlanTables } from './tables';
 
 async function switchPlan(
@@ -87,6 +91,7 @@ export const renewPlans = dueWork('plans', 'renewsAt', async (tx, ids) => {
     row => row.renewsAt && row.renewsAt <= tx.now,
   )) {
     const account = books.current(id);
+    collectOwedFee(books, account, `renewal:${id}:${month}`);
     let unpaidMonths = account.owedCents > 0 ? plan.unpaidMonths : 0;
     let options = chosenOptions(optionRows, id);
     if (unpaidMonths >= TERMS.unpaidMonthsBeforeBasic) {
@@ -123,3 +128,20 @@ export const renewPlans = dueWork('plans', 'renewsAt', async (tx, ids) => {
   );
   await raiseAlerts(tx, ...alerts);
 });
+
+/** A renewal that is due comes first, so that a change made just after midnight waits for the next 1st. */
+export async function lockRenewedPlan(
+  tx: Tx,
+  customerId: string,
+): Promise<CustomerBooks> {
+  const { renewsAt } = await tx.db
+    .selectFrom('plans')
+    .select('renewsAt')
+    .where('id', '=', customerId)
+    .executeTakeFirstOrThrow();
+  if (!renewsAt || renewsAt > tx.now) {
+    return openCustomerBooks(tx, customerId);
+  }
+  await renewPlans.run({ ...tx, now: renewsAt }, [customerId]);
+  return lockRenewedPlan(tx, customerId);
+}

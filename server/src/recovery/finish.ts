@@ -6,21 +6,18 @@ import type {
 import { TERMS } from '@galet/contract/terms';
 import { raiseAlerts } from '../alerts/raise';
 import { offerRegistration, registerPasskey } from '../auth/passkeys';
-import {
-  endAllSessions,
-  revokeAllAccess,
-  startSession,
-  type Session,
-} from '../auth/sessions';
+import { revokeAllAccess, startSession, type Session } from '../auth/sessions';
 import type { Tx } from '../bank';
 import { amendIdentity } from '../customers/contactDetails';
 import { customerOf, fullName, updateCustomer } from '../customers/customers';
 import { anyOf } from '../db/bulk';
 import { dueWork } from '../due/dueWork';
 import { found } from '../http/refusals';
+import { endEmergencyHold } from '../security/codes';
+import { warnBySms } from '../sms/texts';
 import { en, fr } from '../text/words';
 import { after } from '../time/clock';
-import { advance, recoveryRowOf } from './recovery';
+import { advance, recoveryRowOf, stopRecoveries } from './recovery';
 import { refuse } from './refusals';
 
 export async function offerNewPasskey(
@@ -54,32 +51,34 @@ export async function finishRecovery(
   const customerId = found(recovery.customerId);
   const holdUntil = after(tx.now, { hours: TERMS.recoveryHoldHours });
 
+  await warnBySms(tx, customerId, {
+    en: 'Your Galet account was recovered on a new phone. If this was not you, recover it with your ID from the app’s first screen.',
+    fr: 'Votre compte Galet a été récupéré sur un nouveau téléphone. Si ce n’était pas vous, récupérez-le avec votre pièce d’identité depuis l’écran d’accueil.',
+  });
   await amendIdentity(tx, customerId, claim ? { phone: claim.phone } : {});
   await updateCustomer(tx, customerId, {
     recoveryHoldUntil: holdUntil,
-    // Either the code was just used, or whoever took the passkey may have made it.
+    // Whoever took the passkey may have made these codes.
     recoveryCodeHash: null,
     recoveryCodeSetAt: null,
-    ...(claim ? {} : { emergencyHoldUntil: null }),
+    emergencyCodeHash: null,
+    emergencyCodeSetAt: null,
   });
+  if (!claim) {
+    await endEmergencyHold(tx, customerId);
+  }
   await revokeAllAccess(tx, customerId);
   const passkeyId = await registerPasskey(tx, session, registration, {
     loginId: customerId,
     name: deviceName,
   });
-  for (const { id } of await tx.db
-    .selectFrom('recoveries')
-    .select('id')
-    .where('customerId', '=', customerId)
-    .execute()) {
-    await endAllSessions(tx, id);
-  }
+  await stopRecoveries(tx, customerId);
   await raiseAlerts(tx, {
     customerId,
     type: 'account_recovered',
     link: { to: 'security' },
-    en: `Your old passkeys and recovery code no longer work: make a new code. New payees, higher limits and a phone change wait until ${en.moment(holdUntil)}.`,
-    fr: `Vos anciennes clés d’accès et votre code de récupération ne sont plus valables : créez un nouveau code. Nouveaux bénéficiaires, hausses de plafond et changement de numéro attendront le ${fr.moment(holdUntil)}.`,
+    en: `Your old passkeys and codes no longer work: make new codes. New payees, higher limits and a phone change wait until ${en.moment(holdUntil)}.`,
+    fr: `Vos anciennes clés d’accès et vos codes ne sont plus valables : créez de nouveaux codes. Nouveaux bénéficiaires, hausses de plafond et changement de numéro attendront le ${fr.moment(holdUntil)}.`,
   });
   return startSession(tx, customerId, passkeyId, deviceName);
 }

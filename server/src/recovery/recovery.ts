@@ -2,10 +2,15 @@ import { sql } from 'kysely';
 import type { Decision, Recovery, StartedRecovery } from '@galet/contract/api';
 import type { Language } from '@galet/contract/language';
 import { TERMS } from '@galet/contract/terms';
+import { raiseAlerts } from '../alerts/raise';
 import { digestPrintedCode } from '../auth/secrets';
-import { issueToken } from '../auth/sessions';
+import { endAllSessions, issueToken } from '../auth/sessions';
 import type { Reader, Tx } from '../bank';
-import { fullName, type Customer } from '../customers/customers';
+import {
+  fullName,
+  requireFreePhone,
+  type Customer,
+} from '../customers/customers';
 import type { CustomerTables } from '../customers/tables';
 import { newId } from '../db/ids';
 import { found } from '../http/refusals';
@@ -19,6 +24,7 @@ export type RecoveryRow = CustomerTables['recoveries'];
 type Claim = NonNullable<RecoveryRow['claim']>;
 
 const CODE_RECOVERY_LIFE = { minutes: 15 };
+const REVIEWED_RECOVERY_LIFE = { days: TERMS.draftDays };
 
 /** A recovery has a login of its own, so its token opens nothing of the customer's. */
 async function start(
@@ -66,7 +72,7 @@ export function startByIdentity(
   return start(
     tx,
     { status: 'documents', customerId: null, claim },
-    { days: TERMS.draftDays },
+    REVIEWED_RECOVERY_LIFE,
   );
 }
 
@@ -95,15 +101,17 @@ export async function recoveryOf(
   };
 }
 
+/** Each step gives the next its full time. */
 export async function advance(
   tx: Tx,
   id: string,
   from: RecoveryRow['status'],
   change: Partial<RecoveryRow>,
 ): Promise<RecoveryRow> {
+  const expiresAt = after(tx.now, REVIEWED_RECOVERY_LIFE);
   const recovery = await tx.db
     .updateTable('recoveries')
-    .set(change)
+    .set({ purgeAt: expiresAt, ...change })
     .where('id', '=', id)
     .where('status', '=', from)
     .where('purgeAt', 'is not', null)
@@ -112,6 +120,11 @@ export async function advance(
   if (!recovery) {
     throw refuse('wrong_recovery_step');
   }
+  await tx.db
+    .updateTable('sessions')
+    .set({ expiresAt })
+    .where('loginId', '=', id)
+    .execute();
   tx.announce(id, 'application');
   return recovery;
 }
@@ -162,13 +175,34 @@ export async function decideRecovery(
     );
     return;
   }
-  const { customerId } = decision;
-  const candidates = await candidatesFor(
-    tx,
-    found((await recoveryRowOf(tx, id)).claim),
-  );
-  if (!candidates.some(candidate => candidate.id === customerId)) {
+  const claim = found((await recoveryRowOf(tx, id)).claim);
+  const customerId = (await candidatesFor(tx, claim)).find(
+    candidate => candidate.id === decision.customerId,
+  )?.id;
+  if (!customerId) {
     throw refuse('not_a_candidate');
   }
+  await requireFreePhone(tx, claim.phone, customerId);
   await advance(tx, id, 'review', { status: 'approved', customerId });
+  await raiseAlerts(tx, {
+    customerId,
+    type: 'recovery_approved',
+    link: { to: 'security' },
+    en: 'We accepted an ID to recover your account. If this was not you, make a new recovery code now: that stops it.',
+    fr: 'Nous avons accepté une pièce d’identité pour récupérer votre compte. Si ce n’était pas vous, créez vite un nouveau code de récupération : cela l’annule.',
+  });
+}
+
+export async function stopRecoveries(
+  tx: Tx,
+  customerId: string,
+): Promise<void> {
+  const recoveries = await tx.db
+    .selectFrom('recoveries')
+    .select('id')
+    .where('customerId', '=', customerId)
+    .execute();
+  for (const { id } of recoveries) {
+    await endAllSessions(tx, id);
+  }
 }

@@ -32,7 +32,7 @@ async function withProvedPhone(
   start: (tx: Tx, phone: string) => Promise<StartedRecovery>,
 ): Promise<StartedRecovery> {
   const proof = proofOf(body.phone);
-  await countUse(bank, 'codeGuessesByAddress', request.ip);
+  await countUse(bank, 'codeGuessesByCaller', request.ip);
   await checkCode(bank, proof, body.code);
   return transact(bank, async tx => {
     await spendCode(tx, proof);

@@ -1,6 +1,6 @@
 import type { Decision, Review } from '@galet/contract/api';
 import type { Reader, Tx } from '../bank';
-import { presentCustomer, profileOf } from '../customers/customers';
+import { profileOf } from '../customers/customers';
 import { refusals } from '../http/Refusal';
 import { found } from '../http/refusals';
 import { ALL_STAFF } from '../live/LiveBus';
@@ -11,6 +11,7 @@ import {
   decideRecovery,
   recoveryRowOf,
 } from '../recovery/recovery';
+import { formatPhone } from '../sms/phoneNumbers';
 import { presentReview } from './queue';
 
 type Subject = Pick<Review, 'birthDate' | 'phone' | 'applicant' | 'candidates'>;
@@ -32,7 +33,7 @@ async function applicantOf(reader: Reader, id: string): Promise<Subject> {
     .executeTakeFirstOrThrow();
   return {
     birthDate: user.birthDate,
-    phone: user.phone,
+    phone: user.displayPhone,
     applicant: { ...user, plan: planCode },
     candidates: [],
   };
@@ -42,12 +43,12 @@ async function claimantOf(reader: Reader, id: string): Promise<Subject> {
   const claim = found((await recoveryRowOf(reader, id)).claim);
   const customers = await candidatesFor(reader, claim);
   const candidates = customers.map(async customer => ({
-    ...presentCustomer(customer),
+    ...(await profileOf(reader, customer.id)),
     photos: await photosOf(reader, customer.id),
   }));
   return {
     birthDate: claim.birthDate,
-    phone: claim.phone,
+    phone: formatPhone(claim.phone),
     applicant: null,
     candidates: await Promise.all(candidates),
   };
@@ -80,9 +81,13 @@ export async function decideReview(
   const review = await tx.db
     .deleteFrom('reviews')
     .where('id', '=', id)
-    .returning('kind')
+    .returningAll()
     .executeTakeFirst();
-  if (!review) {
+  // One that was handed back and sent again is not the one that this reviewer read.
+  const isAsRead =
+    !decision.submittedAt ||
+    decision.submittedAt === review?.submittedAt.toISOString();
+  if (!review || !isAsRead) {
     throw refuse('already_decided');
   }
   await (review.kind === 'application' ? decideApplication : decideRecovery)(

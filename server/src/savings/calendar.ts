@@ -8,7 +8,7 @@ export function nextYearEnd(now: Date): Date {
   return new Date(instantOf(`${year + 1}-01-01`).getTime() - 1);
 }
 
-/** Never today, so changing the amount cannot make it run twice. */
+/** From tomorrow on. */
 export function nextAutoSaving(dayOfMonth: number, now: Date): Date {
   const today = dayOf(now);
   const thisMonth = dayInMonth(monthOf(today), dayOfMonth);

@@ -157,12 +157,17 @@ export async function setAutoSaving(
   auto: AutoSaving | null,
 ): Promise<SavingsAccount> {
   await lockSavings(tx, customerId);
+  const before = (await savingsOf(tx, customerId)).auto;
+  // A new amount for the same day leaves that day's run in place.
+  const keepsItsDay = before?.dayOfMonth === auto?.dayOfMonth;
   await tx.db
     .updateTable('savings')
     .set({
       autoCents: auto && auto.amountCents,
       autoDay: auto && auto.dayOfMonth,
-      autoAt: auto && nextAutoSaving(auto.dayOfMonth, tx.now),
+      autoAt: keepsItsDay
+        ? undefined
+        : auto && nextAutoSaving(auto.dayOfMonth, tx.now),
     })
     .where('id', '=', customerId)
     .execute();

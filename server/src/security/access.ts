@@ -39,8 +39,13 @@ async function devicesOf(
     .where('loginId', '=', session.loginId)
     .orderBy('createdAt', 'desc')
     .execute();
-  return sessions
-    .filter(({ scope, expiresAt }) => !scope && expiresAt > now)
+  const alive = sessions.filter(({ expiresAt }) => expiresAt > now);
+  // A phone whose session has idled out still gets notifications, so it is still listed.
+  return alive
+    .filter(
+      ({ scope, parentId }) =>
+        scope !== 'draft' && !alive.some(({ id }) => id === parentId),
+    )
     .map(({ id, name, createdAt, expiresAt, idleMinutes }) => ({
       id,
       name,

@@ -8,6 +8,8 @@ import { blockAllCards } from '../cards/controls';
 import { customerOf, updateCustomer } from '../customers/customers';
 import { qrCode } from '../documents/formats/qrCode';
 import { openBooks } from '../ledger/Books';
+import { stopRecoveries } from '../recovery/recovery';
+import { warnBySms } from '../sms/texts';
 import { en, fr } from '../text/words';
 import { after } from '../time/clock';
 import { releaseHeldTransfers } from '../transfers/orders';
@@ -23,6 +25,7 @@ export async function renewRecoveryCode(
     recoveryCodeHash: digestPrintedCode(code),
     recoveryCodeSetAt: tx.now,
   });
+  await stopRecoveries(tx, customerId);
   await alertOfChange(tx, customerId, 'recovery_code_set', {
     en: 'A new recovery code was made.',
     fr: 'Un nouveau code de récupération a été créé.',
@@ -73,7 +76,7 @@ export async function ownEmergencyCode(
 export async function blockInEmergency(tx: Tx, code: string): Promise<void> {
   const customer = await tx.db
     .selectFrom('customers')
-    .select('id')
+    .select(['id', 'emergencyHoldUntil'])
     .where('emergencyCodeHash', '=', digestPrintedCode(code))
     .executeTakeFirst();
   if (!customer) {
@@ -84,6 +87,13 @@ export async function blockInEmergency(tx: Tx, code: string): Promise<void> {
   await updateCustomer(tx, customer.id, { emergencyHoldUntil: until });
   await blockAllCards(tx, customer.id);
   await endAllSessions(tx, customer.id);
+  await stopRecoveries(tx, customer.id);
+  if (!customer.emergencyHoldUntil || customer.emergencyHoldUntil <= tx.now) {
+    await warnBySms(tx, customer.id, {
+      en: 'Your Galet emergency code was used. Your cards are blocked and your devices signed out.',
+      fr: 'Votre code d’urgence Galet a été utilisé. Vos cartes sont bloquées et vos appareils déconnectés.',
+    });
+  }
   await raiseAlerts(tx, {
     customerId: customer.id,
     type: 'emergency_block',
@@ -93,7 +103,16 @@ export async function blockInEmergency(tx: Tx, code: string): Promise<void> {
   });
 }
 
-export async function releaseEmergencyHold(
+export async function endEmergencyHold(
+  tx: Tx,
+  customerId: string,
+): Promise<void> {
+  await updateCustomer(tx, customerId, { emergencyHoldUntil: null });
+  await releaseHeldTransfers(tx, customerId);
+  tx.announce(customerId, 'security');
+}
+
+export async function releaseWithRecoveryCode(
   tx: Tx,
   customerId: string,
   recoveryCode: string,
@@ -105,7 +124,5 @@ export async function releaseEmergencyHold(
   ) {
     throw refuse('wrong_recovery_code');
   }
-  await updateCustomer(tx, customerId, { emergencyHoldUntil: null });
-  await releaseHeldTransfers(tx, customerId);
-  tx.announce(customerId, 'security');
+  await endEmergencyHold(tx, customerId);
 }

@@ -19,7 +19,7 @@ import {
 import {
   blockInEmergency,
   ownEmergencyCode,
-  releaseEmergencyHold,
+  releaseWithRecoveryCode,
   renewEmergencyCode,
   renewRecoveryCode,
 } from './codes';
@@ -92,10 +92,10 @@ export const securityRoutes: Route[] = [
   }),
   command('POST /security/emergency-release', {
     access: CUSTOMER,
-    prepare: (bank, { request }) =>
-      countUse(bank, 'codeGuessesByAddress', request.ip),
+    prepare: (bank, { userId }) =>
+      countUse(bank, 'codeGuessesByCaller', userId),
     run: (tx, { userId, body }) =>
-      releaseEmergencyHold(tx, userId, body.recoveryCode),
+      releaseWithRecoveryCode(tx, userId, body.recoveryCode),
   }),
   publicRoute('GET /emergency', (_, { language }) => emergencyPage(language)),
   publicRoute('POST /emergency', (bank, { body }) =>

@@ -1,15 +1,13 @@
-import { randomInt } from 'node:crypto';
+import { createHmac, randomInt } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Language } from '@galet/contract/language';
 import { TERMS } from '@galet/contract/terms';
-import { seal, unseal } from '../auth/sealing';
 import { digest } from '../auth/secrets';
-import type { Bank, Tx } from '../bank';
+import type { Bank, Reader, Tx } from '../bank';
 import { countUse } from '../http/rates';
-import { eachJob, type Job } from '../jobs/job';
 import { after } from '../time/clock';
-import type { Sms } from './gateway';
 import { refuse } from './refusals';
+import { queueSms } from './texts';
 
 /** A code proves one phone for one purpose. */
 export interface Proof {
@@ -17,27 +15,23 @@ export interface Proof {
   phone: string;
 }
 
-const SMS: Job<{ sealed: string }> = { name: 'sms' };
-
-export const smsWorker = eachJob(SMS, async (bank, { sealed }) => {
-  const { expiresAt, ...sms } = JSON.parse(
-    unseal(bank.settings, Buffer.from(sealed, 'base64')).toString(),
-  ) as Sms & { expiresAt: string };
-  if (new Date(expiresAt) > bank.now) {
-    await bank.sms.send(sms);
-  }
-});
-
 function keyOf({ purpose, phone }: Proof): string {
   return digest(`${purpose} ${phone}`);
+}
+
+/** Keyed, because a plain digest of six digits is undone in a second. */
+function hashCode({ settings }: Reader, key: string, code: string): string {
+  return createHmac('sha256', settings.documentKeys[0])
+    .update(key + code)
+    .digest('base64url');
 }
 
 export async function countSms(
   bank: Bank,
   phone: string,
-  address: string,
+  caller: string,
 ): Promise<void> {
-  await countUse(bank, 'smsByAddress', address);
+  await countUse(bank, 'smsByCaller', caller);
   await countUse(bank, 'smsByNumber', phone);
 }
 
@@ -52,7 +46,7 @@ export async function sendCode(
     '0',
   );
   const expiresAt = after(tx.now, { minutes: TERMS.smsCodeMinutes });
-  const fresh = { codeHash: digest(key + code), tries: 0, expiresAt };
+  const fresh = { codeHash: hashCode(tx, key, code), tries: 0, expiresAt };
   await tx.db
     .insertInto('smsCodes')
     .values({ key, ...fresh })
@@ -62,10 +56,7 @@ export async function sendCode(
     en: `${code} is your Galet code. It lasts ${TERMS.smsCodeMinutes} minutes. Never give it to anyone.`,
     fr: `${code} est votre code Galet, valable ${TERMS.smsCodeMinutes} minutes. Ne le donnez à personne.`,
   }[language];
-  const sms = JSON.stringify({ to: proof.phone, text, expiresAt });
-  tx.enqueue(SMS, {
-    sealed: seal(tx.settings, Buffer.from(sms)).toString('base64'),
-  });
+  queueSms(tx, { to: proof.phone, text }, expiresAt);
 }
 
 /** Runs outside any transaction, so that a wrong try stays counted. */
@@ -75,7 +66,7 @@ export async function checkCode(
   typed: string,
 ): Promise<void> {
   const key = keyOf(proof);
-  const codeHash = digest(key + typed.replace(/\D/g, ''));
+  const codeHash = hashCode(bank, key, typed.replace(/\D/g, ''));
   const stored = await bank.db
     .updateTable('smsCodes')
     .set({ tries: sql`tries + (code_hash <> ${codeHash})::int` })

@@ -15,3 +15,7 @@ export function readPhone(typed: string, country = 'FR'): string {
   }
   return number.number;
 }
+
+export function formatPhone(phone: string): string {
+  return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+}

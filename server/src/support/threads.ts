@@ -7,6 +7,7 @@ import type {
   ThreadSummary,
 } from '@galet/contract/api';
 import type { Language } from '@galet/contract/language';
+import { TERMS } from '@galet/contract/terms';
 import { raiseAlerts } from '../alerts/raise';
 import type { Reader, Tx } from '../bank';
 import { fullName, type Customer } from '../customers/customers';
@@ -16,7 +17,7 @@ import { refusals } from '../http/Refusal';
 import { found } from '../http/refusals';
 import { ALL_STAFF } from '../live/LiveBus';
 import { logStaffAction } from '../staff/log';
-import { minutesSince } from '../time/clock';
+import { after, minutesSince } from '../time/clock';
 import { presentSupportMessage, previewOf, supportMessages } from './messages';
 import type { SupportTables } from './tables';
 
@@ -38,8 +39,18 @@ const refuse = refusals({
   },
 });
 
+/** A thread whose agent has left the customer waiting this long is anyone's to take. */
+function abandonedBefore(now: Date): Date {
+  return after(now, { minutes: -TERMS.staffIdleMinutes });
+}
+
+function isAbandoned({ waitingSince }: ThreadRow, now: Date): boolean {
+  return waitingSince !== null && waitingSince < abandonedBefore(now);
+}
+
 async function summariesWhere(
   { db, now }: Reader,
+  viewerId: string,
   clause: RawBuilder<unknown>,
 ): Promise<ThreadSummary[]> {
   const { rows } = await sql<
@@ -51,31 +62,21 @@ async function summariesWhere(
       (select count(*) from support_messages where thread_id = thread.id) as message_count
     from support_threads thread join customers on customers.id = customer_id
     where ${clause} limit ${sql.lit(MOST_THREADS)}`.execute(db);
-  return rows.map(
-    ({
-      id,
-      customerId,
-      identity,
-      language,
-      status,
-      agentId,
-      agentName,
-      preview,
-      messageCount,
-      waitingSince,
-    }) => ({
-      id,
-      customerId,
-      customerName: fullName(identity),
-      language,
-      status,
-      agentId,
-      agentName,
-      preview,
-      messageCount,
-      waitingMinutes: waitingSince && minutesSince(waitingSince, now),
-    }),
-  );
+  return rows.map(row => ({
+    id: row.id,
+    customerId: row.customerId,
+    customerName: fullName(row.identity),
+    language: row.language,
+    status:
+      row.agentId !== viewerId && isAbandoned(row, now)
+        ? 'waiting'
+        : row.status,
+    agentId: row.agentId,
+    agentName: row.agentName,
+    preview: row.preview,
+    messageCount: row.messageCount,
+    waitingMinutes: row.waitingSince && minutesSince(row.waitingSince, now),
+  }));
 }
 
 export async function listThreads(
@@ -83,7 +84,8 @@ export async function listThreads(
   agentId: string,
   queue: ThreadQueue,
 ): Promise<Answer<'GET /staff/threads'>> {
-  const waiting = sql`status = 'waiting'`;
+  const waiting = sql`status in ('waiting', 'claimed')
+    and (agent_id is null or (agent_id <> ${agentId} and waiting_since < ${abandonedBefore(reader.now)}))`;
   const mine = sql`status = 'claimed' and agent_id = ${agentId}`;
   const clauses = {
     waiting: sql`${waiting} order by waiting_since`,
@@ -91,7 +93,7 @@ export async function listThreads(
     closed: sql`closed_at is not null order by closed_at desc`,
   };
   const [threads, counts] = await Promise.all([
-    summariesWhere(reader, clauses[queue]),
+    summariesWhere(reader, agentId, clauses[queue]),
     sql<{ waiting: number; mine: number }>`select
       (select count(*) from support_threads where ${waiting}) as waiting,
       (select count(*) from support_threads where ${mine}) as mine`.execute(
@@ -108,7 +110,7 @@ export async function readThread(
   language: Language,
 ): Promise<Thread> {
   const summary = found(
-    (await summariesWhere(reader, sql`thread.id = ${id}`))[0],
+    (await summariesWhere(reader, agentId, sql`thread.id = ${id}`))[0],
   );
   const rows = await supportMessages(reader)
     .where('threadId', '=', id)
@@ -148,7 +150,11 @@ async function actOn(
   if (thread.status === 'closed') {
     throw refuse('thread_closed');
   }
-  if (thread.agentId && thread.agentId !== agentId) {
+  if (
+    thread.agentId &&
+    thread.agentId !== agentId &&
+    !isAbandoned(thread, tx.now)
+  ) {
     throw refuse('thread_taken');
   }
   await tx.db

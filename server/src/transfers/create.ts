@@ -1,5 +1,6 @@
 import type { NewTransfer } from '@galet/contract/api';
 import { formatMoney } from '@galet/contract/format';
+import { sumOf } from '@galet/contract/money';
 import { TERMS } from '@galet/contract/terms';
 import type { Detail, Prompt, Warning } from '../auth/confirmation';
 import type { Bank, Tx } from '../bank';
@@ -17,6 +18,7 @@ import {
 } from '../payees/payees';
 import { en, fr, inEach, type Words } from '../text/words';
 import { dayOf, instantOf } from '../time/paris';
+import { scheduledTransfersOf } from './orders';
 import { draftTransfer, obstacleTo, pay, payerAndPayee } from './pay';
 import { refuse } from './refusals';
 import { readSchedule, waitingFor } from './schedule';
@@ -87,14 +89,23 @@ function promptFor(
 }
 
 /** Scheduling is how a scammer would have a victim step round the new-payee cap. */
-function looksLikeAScam(
-  { mode, amountCents, executeOn }: TransferRow,
-  { cappedUntil }: PayeeRow,
-): boolean {
+async function looksLikeAScam(
+  tx: Tx,
+  transfer: TransferRow,
+  { id, cappedUntil }: PayeeRow,
+): Promise<boolean> {
+  const isEarly = ({ payeeId, executeOn }: TransferRow): boolean =>
+    payeeId === id &&
+    instantOf(executeOn, TERMS.scheduledRunHour) < cappedUntil;
+  if (transfer.mode === 'instant' || !isEarly(transfer)) {
+    return false;
+  }
+  const others = (await scheduledTransfersOf(tx, transfer.customerId)).filter(
+    isEarly,
+  );
   return (
-    mode !== 'instant' &&
-    amountCents > TERMS.newPayeeCapCents &&
-    instantOf(executeOn, TERMS.scheduledRunHour) < cappedUntil
+    sumOf([transfer, ...others], each => each.amountCents) >
+    TERMS.newPayeeCapCents
   );
 }
 
@@ -155,7 +166,7 @@ export async function checkTransfer(
   }
   const warnings = [
     ...nameWarnings(payee.nameCheck),
-    ...(looksLikeAScam(transfer, payee) ? [SCAM_WARNING] : []),
+    ...((await looksLikeAScam(tx, transfer, payee)) ? [SCAM_WARNING] : []),
   ];
   transfer.acceptedWarnings = warnings.map(warning => warning.code);
   return {

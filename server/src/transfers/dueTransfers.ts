@@ -5,7 +5,6 @@ import { anyOf, insertRows, updateRows } from '../db/bulk';
 import { newId } from '../db/ids';
 import { dueWork } from '../due/dueWork';
 import { openBooks } from '../ledger/Books';
-import { en, fr } from '../text/words';
 import { pay } from './pay';
 import { outcomeAlert } from './present';
 import { pastNextRun } from './schedule';
@@ -51,50 +50,6 @@ export const runScheduledTransfers = dueWork(
       ...updateRows('transfers', changed),
       ...insertRows('transfers', runs),
     );
-    await raiseAlerts(tx, ...alerts);
-  },
-);
-
-type AtRisk = Pick<
-  TransferRow,
-  'id' | 'customerId' | 'payeeName' | 'amountCents' | 'executeOn'
-> & { missingCents: number };
-
-/** Counts the transfers that will run before each one. A warning that would come too late is dropped. */
-export const warnOfShortBalances = dueWork(
-  'transfers',
-  'warnAt',
-  async (tx, ids) => {
-    await openBooks(
-      tx,
-      sql`select customer_id from transfers where id = ${anyOf(ids)}`,
-    );
-    const { rows } = await sql<AtRisk>`
-    with warned as (update transfers set warn_at = null where id = ${anyOf(ids)} and (warn_at <= ${tx.now}) is true returning *)
-    select id, customer_id, payee_name, amount_cents, execute_on,
-      (select sum(amount_cents) from transfers
-       where customer_id = warned.customer_id and status = 'scheduled' and (execute_on, id) <= (warned.execute_on, warned.id))
-      - (select balance_cents - held_cents from accounts where id = warned.account_id) as missing_cents
-    from warned where run_at > ${tx.clock.now()}`.execute(tx.db);
-    const alerts = rows
-      .filter(transfer => transfer.missingCents > 0)
-      .map(
-        ({
-          id,
-          customerId,
-          payeeName,
-          amountCents,
-          executeOn,
-          missingCents,
-        }): NewAlert => ({
-          customerId,
-          type: 'transfer_at_risk',
-          occasion: `${id} ${executeOn}`,
-          link: { to: 'upcoming' },
-          en: `You are ${en.euros(missingCents)} short for the ${en.euros(amountCents)} due to ${payeeName} on ${en.day(executeOn)}. Add money, or it will fail.`,
-          fr: `Il manque ${fr.euros(missingCents)} pour le virement de ${fr.euros(amountCents)} à ${payeeName} du ${fr.day(executeOn)}. Sans argent d’ici là, il échouera.`,
-        }),
-      );
     await raiseAlerts(tx, ...alerts);
   },
 );

@@ -16,7 +16,10 @@ import { categoryFor } from '../transactions/categories';
 import { UNSCHEDULED, type Schedule } from './schedule';
 import type { PayeeRow, TransferFailure, TransferRow } from './tables';
 
-export const SEND_PAYOUT: Job<{ transferId: string }> = { name: 'send-payout' };
+export const SEND_PAYOUT: Job<{ transferId: string }> = {
+  name: 'send-payout',
+  idOf: ({ transferId }) => transferId,
+};
 export const ASK_AGAIN_AFTER = { minutes: 2 };
 
 /** The customer, and the payee too if they bank with Galet: both are locked at once. */

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatIban } from '@galet/contract/iban';
+import { formatIban } from '@galet/contract/format';
 import { usePayees } from '../../hooks/payments/usePayees';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormat } from '../../hooks/useFormat';

@@ -3,7 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BankDetails } from '@galet/contract/api';
-import { formatIban } from '@galet/contract/iban';
+import { formatIban } from '@galet/contract/format';
 import { useRib } from '../../hooks/payments/useDocuments';
 import { colors, sizes } from '../../theme/tokens';
 import { copyText } from '../../utils/clipboard';

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Home } from '@galet/contract/api';
-import { formatIban } from '@galet/contract/iban';
+import { formatIban } from '@galet/contract/format';
 import { useHiddenAmounts } from '../../hooks/useHiddenAmounts';
 import { useLastUpdated } from '../../hooks/useLastUpdated';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';

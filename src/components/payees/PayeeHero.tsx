@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Payee } from '@galet/contract/api';
-import { formatIban } from '@galet/contract/iban';
+import { formatIban } from '@galet/contract/format';
 import { shownName } from '../../utils/payees';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Transfer } from '@galet/contract/api';
-import { formatIban } from '@galet/contract/iban';
+import { formatIban } from '@galet/contract/format';
 import { useFormat } from '../../hooks/useFormat';
 import { stageOf } from '../../utils/transfers';
 import { DetailRows } from '../common/DetailRows';

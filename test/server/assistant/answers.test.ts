@@ -1,6 +1,5 @@
 import { beforeAll, describe, expect, it } from 'vitest';
-import { formatMoney } from '@galet/contract/format';
-import { formatIban } from '@galet/contract/iban';
+import { formatMoney, formatIban } from '@galet/contract/format';
 import { LANGUAGES } from '@galet/contract/language';
 import { CHIPS } from '@galet/server/assistant/chips';
 import { fakeBackend, ZOE } from '../../support/fakeBackend';

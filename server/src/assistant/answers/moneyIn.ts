@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { formatIban } from '@galet/contract/iban';
+import { formatIban } from '@galet/contract/format';
 import { TERMS } from '@galet/contract/terms';
 import { en, fr } from '../../text/words';
 import { listed, type Answers } from './answer';

@@ -13,6 +13,7 @@ import type { Payment } from '../tables';
 import type { CardState } from '../usage';
 import { EFFECTS, type PricedEvent } from './effects';
 import { Workbench, type PaymentCase } from './Workbench';
+import { withItsPurchase } from './refundMatching';
 
 const CASH_CODES = ['6010', '6011'];
 
@@ -93,8 +94,11 @@ function roundUp(
 
 export const applyPaymentEvents: EventHandler<PaymentEvent> = async (
   tx,
-  events,
+  given,
 ) => {
+  const events = await Promise.all(
+    given.map(event => withItsPurchase(tx, event)),
+  );
   const paymentIds = events.map(event => event.paymentId);
   const bench = await Workbench.open(
     tx,

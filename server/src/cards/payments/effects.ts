@@ -49,7 +49,7 @@ function addRow(
         row?.category ??
         categoryFor(account, { mcc: event.mcc, name: event.merchant }),
       sourceId: card.id,
-      refundOfId: row?.id,
+      refundOfId: isRefund ? row?.id : null,
     }),
   );
 }
@@ -97,6 +97,10 @@ const authorize: Effect = ({ books, alerts }, subject, priced) => {
   if (isFirst && payment.decision) {
     return payment.decision === 'approved' ? null : payment.decision;
   }
+  // Nothing more can be held. A late authorisation is of what was already captured.
+  if (payment.closed) {
+    return isFirst ? null : 'payment_closed';
+  }
   const reason = declineReason(
     { account, card, cards, month: monthOf(dayOf(now)) },
     {
@@ -119,6 +123,16 @@ const authorize: Effect = ({ books, alerts }, subject, priced) => {
   // An approved zero-amount check leaves no trace.
   if (!reason && event.amount === 0) {
     return null;
+  }
+  if (reason && !isFirst) {
+    const refused = addRow(books, subject, priced);
+    books.journal.revise(refused, {
+      status: 'failed',
+      bookedAt: null,
+      failure: reason,
+    });
+    alerts.push(declineAlert(refused, cents, reason));
+    return reason;
   }
   const row = purchaseRow(books, subject, priced);
   if (reason) {

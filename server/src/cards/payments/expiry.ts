@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import { anyOf } from '../../db/bulk';
 import { dueWork } from '../../due/dueWork';
-import { outstandingAmount, settle } from './settle';
+import { settle } from './settle';
 import { Workbench } from './Workbench';
 
-/** An expired hold counts as reversed; the merchant may still capture it late. */
+/** An expired hold cannot be raised, but the merchant may still capture it late. */
 export const releaseExpiredHolds = dueWork(
   'cardPayments',
   'expiresAt',
@@ -17,7 +17,7 @@ export const releaseExpiredHolds = dueWork(
     for (const id of ids) {
       const subject = bench.find(id);
       if (subject?.payment.expiresAt && subject.payment.expiresAt <= tx.now) {
-        subject.payment.reversedAmount += outstandingAmount(subject.payment);
+        subject.payment.closed = true;
         settle(bench.books, subject, 'expired');
       }
     }

@@ -5,7 +5,7 @@ import type { Payment } from '../tables';
 import type { PaymentCase } from './Workbench';
 
 /** What is authorised and neither captured nor reversed, in the payment's currency. */
-export function outstandingAmount(payment: Payment): number {
+function outstandingAmount(payment: Payment): number {
   return payment.closed
     ? 0
     : Math.max(

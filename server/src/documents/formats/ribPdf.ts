@@ -1,5 +1,5 @@
 import type { Readable } from 'node:stream';
-import { formatIban } from '@galet/contract/iban';
+import { formatIban } from '@galet/contract/format';
 import type { Language } from '@galet/contract/language';
 import type { Words } from '../../text/words';
 import type { Holder } from './content';

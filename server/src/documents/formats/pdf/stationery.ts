@@ -1,4 +1,4 @@
-import { formatIban } from '@galet/contract/iban';
+import { formatIban } from '@galet/contract/format';
 import { MARK_PATHS, MARK_SIZE } from '@galet/contract/mark';
 import { en, fr, type Words } from '../../../text/words';
 import type { Holder } from '../content';
