@@ -26,6 +26,7 @@ export const CHIPS: Record<Subject, Words> = {
   card_declined: chip('A declined payment', 'Un paiement refusé'),
   card_not_working: chip('My card does not work', 'Ma carte ne marche plus'),
   card_acceptance: chip('Where is my card accepted?', 'Où utiliser ma carte ?'),
+  card_switches: chip('My card’s switches', 'Les réglages de ma carte'),
   wallet: chip('Pay with my phone', 'Payer avec mon téléphone'),
   limits: chip('My card limits', 'Mes plafonds'),
   payment_check: chip('Will it go through?', 'Est-ce que ça va passer ?'),

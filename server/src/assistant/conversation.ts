@@ -10,15 +10,17 @@ import { dayOf } from '../time/paris';
 import type { Asker } from './answers/answer';
 import { CHIPS } from './chips';
 import type { Classifier } from './classifier/classifier';
-import { offersSupport } from './dialogue/turn';
+import { offersSupport, type Memory } from './dialogue/turn';
 import { understand } from './dialogue/understand';
 import { hasLapsed, latestFrom, saveMessage } from './history';
 import { rejectProposal } from './proposals';
 import { SHORTCUT_LABELS } from './shortcuts';
 import type { MessageRow } from './tables';
-import { wordMove, type Reply } from './wording';
+import { wordTurn, type Reply } from './wording';
 
 const UNSETTLED: MessageRow['actionStatus'][] = ['none', 'proposed'];
+/** How far back "cancel that" looks for its card. */
+const RECENT_REPLIES = 5;
 
 interface Incoming {
   customerId: string;
@@ -81,6 +83,17 @@ function inLanguage(
   };
 }
 
+function memoryOf(
+  reply: MessageRow | undefined,
+  now: Date,
+): Memory | undefined {
+  return reply?.memory &&
+    UNSETTLED.includes(reply.actionStatus) &&
+    !hasLapsed(reply, now)
+    ? reply.memory
+    : undefined;
+}
+
 /** Records a customer's message and the reply to it. Nothing else changes. */
 export async function converse(
   tx: Tx,
@@ -88,18 +101,22 @@ export async function converse(
   incoming: Incoming,
 ): Promise<AssistantMessage> {
   const { customerId, text, language } = incoming;
-  const [, [last]] = await inOrder(tx, [
+  const [, replies] = await inOrder(tx, [
     takeTurns(`assistant ${customerId}`),
-    latestFrom(tx, customerId, 'assistant', 1).forUpdate(),
+    latestFrom(tx, customerId, 'assistant', RECENT_REPLIES).forUpdate(),
   ]);
-  const memory =
-    last && UNSETTLED.includes(last.actionStatus) && !hasLapsed(last, tx.now)
-      ? last.memory
-      : null;
+  const lastCard = replies.find(({ card }) => card);
+  const behindCard = memoryOf(lastCard, tx.now);
   const asker = await askerOf(tx, incoming);
-  const turn = understand(classifier, text, asker, memory ?? undefined);
-  if (last?.actionStatus === 'proposed' && turn.withdraws) {
-    await rejectProposal(tx, last.id);
+  const turn = understand(
+    classifier,
+    text,
+    asker,
+    memoryOf(replies[0], tx.now),
+    behindCard && 'draft' in behindCard ? behindCard.draft : undefined,
+  );
+  if (lastCard && turn.withdraws) {
+    await rejectProposal(tx, lastCard.id);
   }
   tx.announce(customerId, 'assistant');
   await saveMessage(tx, {
@@ -109,7 +126,7 @@ export async function converse(
     topic: turn.move.topic,
   });
   return saveMessage(tx, {
-    ...inLanguage(await wordMove(tx, asker, turn.move), language),
+    ...inLanguage(await wordTurn(tx, asker, turn), language),
     customerId,
     sender: 'assistant',
     topic: turn.move.topic,

@@ -21,6 +21,7 @@ export const TOPICS = [
   'card_declined',
   'card_not_working',
   'card_acceptance',
+  'card_switches',
   'wallet',
   'limits',
   'payment_check',

@@ -5,7 +5,7 @@ import { Refusal } from '../http/Refusal';
 import { checkAction, SCREENS } from './actions';
 import { ANSWERS } from './answers';
 import type { Answer, Asker } from './answers/answer';
-import type { Move } from './dialogue/turn';
+import type { Move, Turn } from './dialogue/turn';
 import type { Step } from './errands/errand';
 
 export interface Reply extends Answer {
@@ -28,6 +28,14 @@ const REMARKS = {
   put_off: {
     en: 'I can only do that right away, not on a later date. Ask me when the time comes, or again now without the date.',
     fr: 'Je ne peux le faire que tout de suite, pas à une autre date. Demandez-le-moi le moment venu, ou maintenant sans la date.',
+  },
+  conditional: {
+    en: 'I cannot wait for something to happen. Ask me when the time comes; a transfer can also be set for a date.',
+    fr: 'Je ne peux pas attendre qu’une condition soit remplie. Demandez-le-moi le moment venu ; un virement peut aussi être programmé à une date.',
+  },
+  withdrawn: {
+    en: 'What I proposed before can no longer be confirmed.',
+    fr: 'Ma proposition précédente ne peut plus être confirmée.',
   },
   one_at_a_time: {
     en: 'That is more than one action, and each has its own confirmation. Ask me for one at a time.',
@@ -89,14 +97,10 @@ async function wordStep(
         link: step.link,
         chips: step.choices.map(({ label }) => label),
       }
-    : { lines: [step.moot], link: { to: 'cards' } };
+    : { lines: [step.moot], link: step.link };
 }
 
-export async function wordMove(
-  tx: Tx,
-  asker: Asker,
-  move: Move,
-): Promise<Reply> {
+async function wordMove(tx: Tx, asker: Asker, move: Move): Promise<Reply> {
   switch (move.kind) {
     case 'answer': {
       const { topic, phrase, focus, guesses } = move;
@@ -121,4 +125,16 @@ export async function wordMove(
     default:
       return { lines: [REMARKS[move.kind]] };
   }
+}
+
+/** A card that is withdrawn with none in its place is not dropped in silence. */
+export async function wordTurn(
+  tx: Tx,
+  asker: Asker,
+  { move, withdraws }: Turn,
+): Promise<Reply> {
+  const reply = await wordMove(tx, asker, move);
+  return withdraws && !reply.proposal
+    ? { ...reply, lines: [...reply.lines, REMARKS.withdrawn] }
+    : reply;
 }

@@ -89,6 +89,35 @@ describe('an action card', () => {
     );
   });
 
+  it.each([
+    'not Zoé',
+    'wrong amount',
+    'every two weeks',
+    'what is my balance | cancel that',
+  ])('is withdrawn by: %s', async messages => {
+    const customer = await funded();
+    const card = await say(customer, 'send 50 to Zoé');
+    let reply = card;
+    for (const text of messages.split(' | ')) {
+      reply = await say(customer, text);
+    }
+    expect(reply.text).toContain('can no longer be confirmed');
+    expect(await customer.refusal(CONFIRM, on(card))).toBe(
+      '409 action_rejected',
+    );
+  });
+
+  it('outlasts another request that is called off', async () => {
+    const customer = await funded();
+    const card = await say(customer, 'send 50 to Zoé');
+    await say(customer, 'change a limit');
+    await say(customer, 'never mind');
+    await customer.call(CONFIRM, on(card));
+    expect((await say(customer, 'did I send 50 to Zoé?')).text).toMatch(
+      /for “zoe.*\n.*€50/,
+    );
+  });
+
   it('can be rejected, and only by its customer', async () => {
     const [customer, stranger] = [await funded(), await funded()];
     const reply = await say(customer, 'block my card');

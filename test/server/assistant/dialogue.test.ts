@@ -172,6 +172,39 @@ describe('questions about the past', () => {
   });
 });
 
+describe('a request that the assistant cannot carry out', () => {
+  it.each([
+    ['send 50 to Paul if my salary arrives', { kind: 'conditional' }],
+    ['vire 50 à Marie dès que ma paie tombe', { kind: 'conditional' }],
+    [
+      'send Paul 50 every two weeks',
+      { step: { link: { to: 'new_transfer' } } },
+    ],
+    ['set my daily limit to 100', { kind: 'answer', topic: 'limits' }],
+    ['please block internet payments', { topic: 'card_switches' }],
+    ['bloque ma carte à l’étranger', { topic: 'card_switches' }],
+    [
+      'block Netflix from charging my card',
+      { kind: 'answer', topic: 'block_card' },
+    ],
+  ])('is explained: %s', (text, move) => {
+    expect(converse(classifier, text, 'en').move).toMatchObject(move);
+  });
+});
+
+describe('a question about a past transfer', () => {
+  it.each([
+    ['did I send 50 to Paul?', 'transactions', 'paul'],
+    ['est-ce que j’ai bien payé maman', 'transactions', 'helene roux'],
+    ['how much did I send Karim last month', 'spending', 'karim benali'],
+  ])('looks for the payee: %s', (text, topic, merchant) => {
+    expect(converse(classifier, text, 'en').move).toMatchObject({
+      topic,
+      focus: { merchant },
+    });
+  });
+});
+
 describe('doubt', () => {
   const moveAt = (score: number) =>
     understand(
@@ -194,6 +227,23 @@ describe('doubt', () => {
   ])('at a score of %d', (score, move, support) => {
     expect(moveAt(score)).toMatchObject(move);
     expect(offersSupport(moveAt(score))).toBe(support);
+  });
+
+  it.each([
+    ['send 25 to Karim in April | Karim', 'asks'],
+    ['send 25 to Karim in April | 2 April', 'transfer karim 25 2027-04-02'],
+    ['send 25 to April', 'transfer april 25'],
+  ])('tells a month from a payee: %s', (messages, outcome) => {
+    const given = situation('en');
+    given.payees.push({
+      id: 'april',
+      name: 'April Jones',
+      nickname: null,
+      iban: 'FR761',
+    });
+    expect(outcomeOf(converse(classifier, messages, 'en', given))).toBe(
+      outcome,
+    );
   });
 
   it('tells namesakes apart by their IBANs', () => {

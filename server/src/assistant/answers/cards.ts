@@ -46,6 +46,10 @@ export const cardAnswers: Answers<
           en: 'Blocking a card refuses every new payment and withdrawal at once, and you can undo it with your passkey. Transfers, direct debits and refunds carry on.',
           fr: 'Bloquer une carte refuse aussitôt tout nouveau paiement ou retrait, et s’annule avec votre clé d’accès. Virements, prélèvements et remboursements continuent.',
         },
+        {
+          en: 'It covers a whole card, and only your own: it cannot single out a merchant or undo a payment. To end a subscription, cancel it with the merchant, or block it in Direct debits if it is paid that way.',
+          fr: 'Le blocage vaut pour toute la carte, et seulement pour les vôtres : il ne vise pas un commerçant et n’annule pas un paiement. Pour arrêter un abonnement, résiliez-le auprès du commerçant, ou bloquez-le dans Prélèvements s’il est payé ainsi.',
+        },
         ...cards.map(statusLine),
       ],
       cards.some(({ status }) => status === 'active') ? ['block_card'] : [],

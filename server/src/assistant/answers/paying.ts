@@ -12,7 +12,7 @@ import { FAILURES } from '../../cards/failures';
 import { cardName } from '../../cards/list';
 import { checkPayment } from '../../cards/paymentCheck';
 import { en, fr, type Words } from '../../text/words';
-import { LIMIT_WORDS } from '../errands/limit';
+import { LIMIT_WORDS, OTHER_WINDOW } from '../errands/limit';
 import { readAmount } from '../slots/amounts';
 import { anyOf, without } from '../text';
 import { bullet, money, type Answers, type Line } from './answer';
@@ -34,12 +34,13 @@ function cardStates(cards: Card[]): Line[] {
   ]);
 }
 
+function windowDays(kind: LimitKind): number {
+  return TERMS[`${kind}WindowHours`] / 24;
+}
+
 function limitLine(card: Card, kind: LimitKind): Words {
   const { roomCents, nextRelease } = card.usage[kind];
-  const [limit, days] = [
-    card[`${kind}LimitCents`],
-    TERMS[`${kind}WindowHours`] / 24,
-  ];
+  const [limit, days] = [card[`${kind}LimitCents`], windowDays(kind)];
   const back = nextRelease && {
     en: `; ${en.euros(nextRelease.amountCents)} comes back on ${en.moment(new Date(nextRelease.at))}`,
     fr: ` ; ${fr.euros(nextRelease.amountCents)} se libèrent le ${fr.moment(new Date(nextRelease.at))}`,
@@ -54,6 +55,7 @@ export const payingAnswers: Answers<
   | 'card_declined'
   | 'card_not_working'
   | 'card_acceptance'
+  | 'card_switches'
   | 'limits'
   | 'payment_check'
 > = {
@@ -112,13 +114,29 @@ export const payingAnswers: Answers<
       ['foreign_spending'],
     ),
 
-  limits({ cards, plan }) {
+  card_switches: ({ cards }) =>
+    inCards(
+      [
+        {
+          en: 'Online payments, contactless and payments abroad each have a switch: open the card in Cards and turn it off or on. The rest keeps working.',
+          fr: 'Les paiements en ligne, le sans contact et les paiements à l’étranger ont chacun leur interrupteur : ouvrez la carte dans Cartes pour le couper ou le remettre. Le reste continue de fonctionner.',
+        },
+        ...cardStates(cards),
+      ],
+      ['block_card'],
+    ),
+
+  limits({ cards, plan, phrase }) {
     const [payment, withdrawal] = [
       ceilingCents(plan, 'payment'),
       ceilingCents(plan, 'withdrawal'),
     ];
     return {
       lines: [
+        OTHER_WINDOW.test(phrase) && {
+          en: `A card has two limits, and no daily one: payments count over the last ${windowDays('payment')} days, and cash over the last ${windowDays('withdrawal')} days.`,
+          fr: `Une carte a deux plafonds, et aucun par jour : les paiements comptent sur ${windowDays('payment')} jours glissants, les retraits sur ${windowDays('withdrawal')} jours.`,
+        },
         ...cards
           .filter(({ status }) => status !== 'ordered')
           .flatMap(card => [

@@ -44,7 +44,10 @@ function saysOnly(words: RegExp, phrase: string): boolean {
 export function callsOff(phrase: string): boolean {
   return saysOnly(
     CALLING_OFF,
-    phrase.replace(/\b(?:the|that|this|le|ce) (?:transfer|virement)\b/, 'it'),
+    phrase.replace(
+      /\b(?:the|that|this|le|ce|la|ma) (?:transfer|request|virement|demande)\b/,
+      'it',
+    ),
   );
 }
 

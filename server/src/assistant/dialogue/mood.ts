@@ -2,19 +2,26 @@ import { NO_LONGER_WANTED } from '../errands/services';
 import { anyOf, either, everywhere, matchesOf, TAKEN, without } from '../text';
 
 /** How a message stands toward the action that it names. Only a request may give a card. */
-type Mood = 'request' | 'prohibition' | 'negation' | 'question' | 'supposition';
+export type Mood =
+  'request' | 'prohibition' | 'negation' | 'question' | 'supposition';
 
-const POLITE =
+export const POLITE =
   anyOf(`(?:can|could|would|will|cud) (?:you|u|ya)(?! (?:tell|explain|say|know|recommend|advise|charge|ever|automatically)),
-  wonder(?:ing)? if you (?:can|could|would), (?:do you )?think you (?:can|could),
-  if (?:you (?:can|could|would|please|do not mind)|possible), when you can, (?:can|could) i (?:get|ask) you,
-  any chance you (?:can|could),
-  (?:est ce que )?(?:tu (?:peux|pourrais|veux bien)|vous (?:pouvez|pourriez)),
-  (?:peux|peut|pourrais|veux) tu, (?:pouvez|pourriez|voulez) vous,
-  si (?:possible|(?:te|vous) plait|tu peux|vous pouvez)`);
+  wonder(?:ing|ed)? (?:if|whether) you (?:can|could|would|might|d), (?:do you )?think you (?:can|could),
+  (?:would|d) (?:be (?:[a-z]+ )?(?:grateful|obliged|great|nice)|(?:[a-z]+ly )?appreciate), would it be possible,
+  (?:can|could|may) (?:i|we)(?=.* please| (?:get|ask) you| (?:get|have) (?:a physical|the|my)), any chance you (?:can|could),
+  (?:ask(?:ing)?|request) (?:that )?you, (?:vous|te) demander?(?= de?\\b), (?:tu seras|ce sera|c est) (?:gentil|sympa),
+  (?<=appreciate it |grateful |great |nice )if you(?: can| could| would)?, if (?:you (?:can|could|would|please|do not mind)|possible|(?:that|it) (?:s|is) (?:ok|okay|alright|all right|possible|not too much trouble)),
+  when(?:ever)? you (?:can|(?:get|have) a (?:chance|moment|minute|sec|second)),
+  (?:est ce que )?(?:tu (?:peux|pourrais|saurais|veux bien)|vous (?:sauriez|pouvez|pourriez|voulez bien)),
+  (?:peux|peut|pourrais|veux|voudrais) tu, (?:pouvez|pourriez|voulez|voudriez|auriez) vous,
+  serait (?:il|ce) possible, (?:est ce que )?(?:ce|ca) serait(?: possible| pour)?, (?:puis je|(?:est ce que )?(?:je|on) (?:peu[xt]|pourrai[st]))(?=.* (?:plait|svp|stp)),
+  si (?:possible|(?:te|vous) plait|tu (?:peux|pouvais)|vous (?:pouvez|pouviez)|c est possible|ca (?:ne )?(?:te|vous) derange pas),
+  (?:quand|des que) (?:tu? (?:peux|pourras|as (?:le temps|un moment))|vous (?:pouvez|pourrez|aurez un moment))`);
 
 /** Negations that give the reason for a request, and do not take it back. */
-const REASON = anyOf(`not (?:find|see|locate|recogni[sz]e|trust|forget|have it),
+const REASON =
+  anyOf(`^never mind(?= [a-z]), not (?:find|see|locate|recogni[sz]e|trust|forget|have it),
   not want (?:it|any ?(?:one|body)|them) (?:misused|used|using|to use), did not (?:make|buy|authori[sz]e), n ai (?:plus (?:ma|la) carte|pas (?:fait|effectue) ce[st]?), ${NO_LONGER_WANTED},
   (?:not (?:know|remember|sure)|no idea) where, (?:was|is|s|are) not (?:me|mine|lost|stolen|enough),
   (?:ne |n )?(?:la )?(?:(?:re)?trouve|reconnais|oubliez?) (?:pas|plus),
@@ -23,7 +30,7 @@ const REASON = anyOf(`not (?:find|see|locate|recogni[sz]e|trust|forget|have it),
 const NEGATION =
   anyOf(`not, never, neither, nor, nothing, nobody, no one, ^personne, no (?:circumstances|need|longer|way|more|transfer|money),
   without, avoid, refrain, refuse to, hold off, forget (?:about|it|that), scratch that, nevermind,
-  (?:just )?kidding, ne, n(?! \\d), pas, jamais, rien, aucune?, sans(?! contact| attendre| frais), inutile,
+  trompee?$, kidding, joking, jk, rigole, plaisante, blague, deconne, ne, n(?! \\d), pas, jamais, rien, aucune?, sans(?! contact| attendre| frais), inutile,
   evite[rz]?, hors de question, refuse d[e]?, interdi*, (?:veux|envoie|bloque) plus, laisse tomber`);
 
 /** "Don't block it" forbids, where "I can't block it" tells of a problem. */
@@ -35,7 +42,7 @@ const SUPPOSITION = anyOf(`if, unless, whether, suppos*, imagin*, hypothetical*,
   maybe, perhaps, might, i may, thinking (?:of|about), consider*, wonder*, whenever,
   once (?:i|my|the), as soon as, some ?day, one day, eventually, usually,
   always, used to, i (?:(?:ll|will)(?! take| have| go)|would(?! like| love| want| prefer| rather)), myself,
-  says?(?! \\d), si, peut etre, hesite, envisage*, songe, pense a, me demande,
+  says?(?! \\d), saying, (?<!i )said, (?:told|telling|asked|asking) me, dit, disant, si, peut etre, hesite, envisage*, songe, pense a, me demande,
   au cas ou, des que, lorsqu*, un jour, eventuellement, d habitude, moi meme, admettons,
   (?!aimerai|souhaiterai|voudrai|pourrai|aurai|desirerai|prefererai)[a-z]{3,}[er]rais?`);
 
@@ -52,13 +59,13 @@ const AUXILIARY = either(
   'ai, as, a, avons, avez, ont, avais, avait, est, etait, ete, suis, sont',
 );
 const PAST =
-  anyOf(`(?:tried|trying|attempted|forgot|failed|(?:was|were) (?:going|about|supposed)) to [a-z]+(?: a [a-z]+)?,
+  anyOf(`(?:nearly|almost) [a-z]+, managed to [a-z]+ [a-z]+, (?:tried|trying|attempted|forgot|failed|(?:was|were) (?:going|about|supposed)) to [a-z]+(?: a [a-z]+)?,
   (?:made|did|got|received|scheduled|placed) (?:an?|the) (?:[\\d.,]+ |eur )*(?:transfer|order|payment|standing order),
-  (?<!(?:like|want|need) (?:eur )?[\\d.,]+ (?:eur )?)(?:sent|paid|transferred|moved), (?:thanks?(?: you)? for the|merci pour le) [a-z]+, wired, gave, saved, took, withdrew, (?:i|we) (?:just |already |ve |have )?(?:put|set|cut),
-  ${AUXILIARY} (?:deja |bien |toujours )?(?:envoye|vire|transfere|paye|verse|regle|rembourse|donne|programme|(?:de)?bloque|(?:de)?gele|commande|(?:des|re)?active|augmente|baisse|change|retire|epargne|place|passe|mis|pris),
-  (?:ai|as|avons|avez|ont|avais) (?:deja |bien |enfin )?(?!envie|decide|encore)(?:[a-z]{3,}e|reduit|souscrit|suspendu|sorti|repris|remis|rendu),
+  (?<!${TAKEN} |to be |(?:like|want|need) (?:eur )?[\\d.,]+ (?:eur )?)(?:sent|paid|transferred|moved), (?:thanks?(?: you)? for the|merci pour le) [a-z]+, wired, gave, saved, took, withdrew, (?:i|we) (?:just |already |ve |have )?(?:put|set|cut),
+  ${AUXILIARY} (?:deja |bien |toujours )?(?:envoye|vire|transfere|paye|verse|regle|rembourse|donne|(?:re)?file|prete|avance|balance|lache|credite|depanne|economise|programme|(?:de)?bloque|(?:de)?gele|commande|(?:des|re)?active|augmente|baisse|change|retire|epargne|place|passe|mis|pris),
+  (?:ai|as|avons|avez|ont|avais|(?:m|l|on|il|elle) a) (?:deja |bien |enfin )?(?!envie|decide|encore)(?:[a-z]{3,}e|reduit|souscrit|suspendu|sorti|repris|remis|rendu),
   ${AUXILIARY} (?:deja |bien )?(?:fait|recu|effectue) (?:un|le) virement,
-  (?:viens|vient|essaye|tente) d[e]? [a-z]+(?: un virement)?, ai (?:voulu|oublie d[e]?) [a-z]+`);
+  (?:viens|vient|essaye|tente) d[e]? [a-z]+(?: un virement)?, allais [a-z]+, ai (?:voulu|failli|oublie d[e]?) [a-z]+`);
 
 export function moodOf(phrase: string, typed = phrase): Mood {
   const text = without(phrase, POLITE, REASON);
@@ -71,11 +78,22 @@ export function moodOf(phrase: string, typed = phrase): Mood {
   return SUPPOSITION.test(text) ? 'supposition' : 'request';
 }
 
+const CONDITION =
+  anyOf(`if, unless, when(?:ever)?, once (?:i|my|the), as (?:soon|long) as, provided,
+  si, s (?:il|elle)s?(?! _| te| vous), quand, lorsqu*, des qu[e]?, une fois qu[e]?, a condition`);
+
+/** The request in "send it if my pay arrives". Empty when a phrase is not of that form. */
+export function beforeCondition(phrase: string): string {
+  const [request = '', condition] = without(phrase, POLITE).split(CONDITION);
+  return condition && moodOf(request) === 'request' ? request : '';
+}
+
 const GOVERNED =
-  /(?:\b(?:to|the|de|(?<!\bi |\bwe )d|veut|doit|pour|will|se|qui|he|she|they|va|keeps?)|^[ml]a carte) $/;
+  /(?:\b(?:to|the|de|(?<!\bi |\bwe )d|veut|doit|pour|will|i can|se|qui|he|she|they|va|keeps?)|^[ml]a carte) $/;
 const WISHED = new RegExp(
   `\\b${either(`${TAKEN}, want, like, love, wish, need, have, got, you, time, ready,
-    decided, forget, prefer, able, merci, besoin, envie, prie, vous demande, decide`)} (?:to|de|d) $`,
+    decided, forget, prefer, able, possible, wanted, hoping, looking, calling, kind as, good as, enough,
+    amabilite, gentillesse, obligeance, gentil, sympa, remercie, reconnaissante?, obligee?, aimable, cool, urgent, temps, gre, merci, besoin, envie, prie, vous demande, decide`)} (?:to|de|d) $|\\b(?:est|etait|appelle|contacte|ecris) pour $`,
 );
 
 /** Whether one of the verbs is an order or a wish: not so in "steps to block" or "Marie will send". */

@@ -1,8 +1,9 @@
-import type { Language } from '@galet/contract/language';
+import type { Situation } from '../errands/errand';
 import { MONTH } from '../slots/calendar';
 import { inFigures } from '../slots/numberWords';
-import { isOneEditAway } from '../slots/payees';
+import { isOneEditAway, isSlip, nameWords } from '../slots/payees';
 import { anyOf, spelledOut } from '../text';
+import { inPlainWords } from './shorthand';
 
 /** The words that decide an action, and are long enough to be told from their neighbours. */
 const KEYWORDS =
@@ -12,11 +13,16 @@ const KEYWORDS =
   middle basic tomorrow monthly weekly every month monday tuesday wednesday
   thursday friday saturday sunday january february twenty thirty forty fifty
   sixty seventy eighty ninety trente quatre mille
-  hundred thousand euros please envoie virement bloque debloque carte virtuelle
+  hundred thousand euros please envoie rembourse reimburse transfere verrouille resilie virement bloque debloque carte virtuelle
   physique commande plafond paiement retrait augmente baisse epargne livret
   assurance arrondi active desactive formule demain semaine prochain mercredi
   vendredi samedi dimanche janvier fevrier vingt quarante cinquante
   soixante`.split(/\s+/);
+/** Too short for any typo to be mended but swapped or doubled letters. */
+const SHORT_KEYWORDS =
+  'pay put lock wire move save take give cash raise lower vire paie paye mets verse monte retire'.split(
+    ' ',
+  );
 /** Real words that are one letter from a keyword. */
 const NOT_TYPOS =
   anyOf(`sent, spend, s[ae][ne]d, withdrew, older, basis, ever, black,
@@ -26,9 +32,20 @@ const NOT_TYPOS =
 
 const TOKEN = /[a-z]+|(?:(?<=^| )-|(?<=^| )[.,])?\d+(?:[.,/-]\d+)*/g;
 const SPACED_THOUSANDS = /(?<![\d.,/-])\d{1,3}(?:[ ']\d{3})+(?!\d)/g;
+/** "Que vous bloquiez" is read as "bloquer". */
+const SUBJUNCTIVE = /iez\b(?<=\bque vous (?:[a-z]{1,3} )?[a-z]{6,})/g;
 const BEFORE_A_DAY = new RegExp(`\\b(?:le|the|du|${MONTH}) $`);
 
 function respelled(word: string): string {
+  const unswapped = SHORT_KEYWORDS.find(
+    keyword =>
+      keyword[0] === word[0] &&
+      isOneEditAway(word, keyword) &&
+      isSlip(word, keyword),
+  );
+  if (unswapped) {
+    return unswapped;
+  }
   if (
     word.length < 4 ||
     NOT_TYPOS.test(word) ||
@@ -57,12 +74,14 @@ function joinThousands(text: string): string {
  */
 export function phraseOf(
   typed: string,
-  language: Language,
-  names: ReadonlySet<string> = new Set(),
+  { language, payees }: Situation,
 ): string {
+  const names = new Set(payees.flatMap(nameWords).flat());
   const text = spelledOut(
     typed
       .replaceAll('€', ' eur ')
+      .replace(/[-=]?>|→/g, ' to ')
+      .replace(/([a-z])\1{2,}/gi, '$1$1')
       .replaceAll('%', ' percent ')
       .replace(/\p{Sc}/gu, ' currency ')
       .replace(/\p{No}|(?<=\d ?)[*×+]/gu, ' times ')
@@ -72,11 +91,6 @@ export function phraseOf(
   const words = (joinThousands(text).match(TOKEN) ?? [])
     .map(word => (names.has(word) ? word : respelled(word)))
     .join(' ')
-    .replace(/\b(?:euros?|balles?)\b|(?<=\d )e\b/g, 'eur')
-    .replace(/\bcts?\b/g, 'centimes')
-    .replace(
-      /\b(?:as soon as|des que|le plus vite) possible\b|\bau plus vite\b/g,
-      'asap',
-    );
-  return inFigures(words, language);
+    .replace(SUBJUNCTIVE, 'er');
+  return inFigures(inPlainWords(words), language);
 }

@@ -6,11 +6,12 @@ import { moveSavings } from '../errands/savings';
 import { changePlan, setOption } from '../errands/services';
 import { transfer } from '../errands/transfer';
 import { WEEKDAY } from '../slots/calendar';
+import { NOW } from '../slots/dates';
 import { unexplained } from '../slots/fillers';
-import { isForLater, NOW } from '../slots/schedule';
+import { isForLater } from '../slots/schedule';
 import { anyOf, sole, without } from '../text';
 import type { Subject } from '../topics';
-import { isCalledFor, withoutPast } from './mood';
+import { isCalledFor, POLITE, withoutPast } from './mood';
 
 type ActionType = ProposedAction['type'];
 
@@ -33,13 +34,13 @@ export interface Draft {
 
 /** "For a few days", "until I find it", "I travel tomorrow": a time that does not put the action off. */
 const TIME_AS_CONTEXT = anyOf(
-  `(?:for|until|till|before|because|as|since|i m|i am|pour|pendant|quelques|avant|car|parce|je pars|jusqu (?!a \\d)) ?\\b.*,
+  `(?<!c est |it s )(?:for|until|till|before|because|as|since|i m|i am|pour|pendant|quelques|avant|car|parce|je pars|jusqu (?!a \\d)) ?\\b.*,
   (?:stolen|lost|volee?|perdue?)(?: [a-z]+){0,3} ${WEEKDAY}`,
 );
 
 const REASON = /\b(?:for|pour)(?: [a-z]+){1,3}$/;
 const STATING = anyOf(
-  'is, est, said, dit, earlier, ^[a-z]+(?:ed|ing), ^(?:got|lent|spent|have|owe|recu)',
+  'is, est, said, dit, earlier, ^(?!spending|recurring|standing|starting|morning|evening)[a-z]+(?:ed|ing), ^(?:got|lent|spent|have|owe|recu)',
 );
 
 /** Adds what a phrase says to a draft. `unknown` holds the words that are left unexplained. */
@@ -81,12 +82,20 @@ function isTerse(
 ): boolean {
   const reason = REASON.exec(text)?.[0].split(' ');
   const odd = unknown.filter(word => !reason?.includes(word));
-  const opensWithAVerb = topic === own && text.startsWith(`${sole(odd)} `);
+  const opensWithAVerb =
+    topic === own &&
+    unexplained(text)[0] === sole(odd) &&
+    !/\b(?:i|je|j)\b/.test(text);
   return (
     (odd.length === 0 || opensWithAVerb) &&
     !verbs.test(text) &&
     !STATING.test(text)
   );
+}
+
+export function concerns(type: ActionType, phrase: string): boolean {
+  const errand = ERRANDS[type];
+  return !errand.unless?.test(phrase) && (errand.isMeant?.(phrase) ?? true);
 }
 
 /** The actions that a phrase names, whatever its mood: those it names plainly, else its topic's. */
@@ -95,10 +104,10 @@ export function draftsIn(
   topic: Subject | undefined,
   situation: Situation,
 ): { drafts: Draft[]; plain: boolean } {
-  const text = withoutPast(phrase);
+  const text = withoutPast(without(phrase, POLITE));
   const named = (Object.keys(ERRANDS) as ActionType[]).flatMap(type => {
     const errand = ERRANDS[type];
-    if (errand.unless?.test(text)) {
+    if (!concerns(type, text)) {
       return [];
     }
     const { draft, unknown } = amend({ type, slots: {} }, text, situation);

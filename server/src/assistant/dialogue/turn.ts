@@ -17,14 +17,17 @@ export type Move =
       guesses: Subject[] | null;
     }
   | { kind: 'step'; topic: Subject; step: Step; repeated?: true }
-  | { kind: 'called_off' | 'put_off' | 'one_at_a_time'; topic: Subject }
+  | {
+      kind: 'called_off' | 'put_off' | 'conditional' | 'one_at_a_time';
+      topic: Subject;
+    }
   | { kind: 'unsure'; topic: null; guesses: Subject[] }
   | { kind: 'lost'; topic: null };
 
 export interface Turn {
   move: Move;
   memory?: Memory;
-  /** The last card, if it is still open, no longer stands. */
+  /** The open card no longer stands. */
   withdraws?: boolean;
 }
 

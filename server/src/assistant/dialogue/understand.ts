@@ -1,14 +1,7 @@
-import type { Classifier, Guess } from '../classifier/classifier';
+import type { Classifier } from '../classifier/classifier';
 import type { Situation } from '../errands/errand';
-import { nameWords, readPayee } from '../slots/payees';
-import type { Subject, Topic } from '../topics';
-import {
-  answer,
-  answerOrGuess,
-  ANSWERS_FROM,
-  likelyTopic,
-  SURE_FROM,
-} from './confidence';
+import { answer, answerOrGuess } from './confidence';
+import { adjusted, retracted } from './corrections';
 import {
   callsOff,
   chosen,
@@ -17,9 +10,10 @@ import {
   refocused,
   type Pending,
 } from './followUp';
-import { moodOf } from './mood';
+import { hear, type Heard } from './hearing';
+import { advance, open, topicOf } from './opening';
 import { phraseOf } from './phrase';
-import { draftsIn, ERRANDS, isPutOff, type Draft } from './requests';
+import type { Draft } from './requests';
 import type { Memory, Turn } from './turn';
 
 const SHORT_ANSWER_WORDS = 3;
@@ -35,104 +29,67 @@ const WARM_UP = [
   'what did I spend at Zed',
 ];
 
-function advance(
-  draft: Draft,
+function callOff(draft: Draft): Turn {
+  return { move: { kind: 'called_off', topic: topicOf(draft) } };
+}
+
+/** The reply to an answer, a correction or a refusal; nothing if the message is about something else. */
+function revise(
+  pending: Pending,
+  { typed, phrase, plain, drafts }: Heard,
   situation: Situation,
-  about?: Topic,
-): Turn & { move: { kind: 'step' } } {
-  const errand = ERRANDS[draft.type];
-  const step = errand.next(draft.slots, situation);
-  return {
-    move: { kind: 'step', topic: topicOf(draft, about), step },
-    memory:
-      'moot' in step
-        ? undefined
-        : { draft, choices: 'ask' in step ? step.choices : null },
-  };
-}
-
-function topicOf({ type }: Draft, about?: Topic): Subject {
-  const { topics } = ERRANDS[type];
-  return topics.find(topic => topic === about) ?? topics[0];
-}
-
-interface Heard {
-  typed: string;
-  phrase: string;
-  ranking: Guess[];
-  drafts: Draft[];
-  plain: boolean;
-}
-
-function open(
-  { typed, phrase, ranking, drafts, plain }: Heard,
-  situation: Situation,
-): Turn {
-  const [draft, another] = drafts;
-  // A name says nothing of the mood, even N'Diaye.
-  const { payee, rest } = readPayee(phrase, situation.payees);
-  const mood = moodOf(payee?.sure ? rest : phrase, typed);
-  if (draft && mood === 'request') {
-    const topic = topicOf(draft, ranking[0]?.topic);
-    if (another) {
-      return { move: { kind: 'one_at_a_time', topic } };
-    }
-    return isPutOff(draft, phrase, situation.today)
-      ? { move: { kind: 'put_off', topic } }
-      : advance(draft, situation, topic);
-  }
-  if (draft && mood === 'prohibition') {
-    return { move: { kind: 'called_off', topic: topicOf(draft) } };
-  }
-  return draft && plain && !likelyTopic(ranking, SURE_FROM)
-    ? answer(topicOf(draft), phrase, {})
-    : answerOrGuess(ranking, phrase, situation.today);
-}
-
-function resume(pending: Pending, heard: Heard, situation: Situation): Turn {
-  const { typed, phrase, plain, drafts } = heard;
+): Turn | undefined {
   if (callsOff(phrase)) {
-    return {
-      move: { kind: 'called_off', topic: topicOf(pending.draft) },
-      withdraws: true,
-    };
+    return callOff(pending.draft);
   }
   const startsAfresh =
     (pending.choices ? plain : drafts.length > 0) && !corrects(phrase);
   const draft =
     chosen(pending, typed, phrase) ??
+    adjusted(pending.draft, phrase, situation) ??
     (startsAfresh ? undefined : continued(pending.draft, phrase, situation));
   if (draft) {
-    return { ...advance(draft, situation), withdraws: true };
+    return advance(draft, situation);
+  }
+  const emptied = retracted(pending.draft, phrase, situation);
+  const turn = emptied && advance(emptied, situation);
+  // With nothing to ask, the card that was just refused would come back.
+  return turn && ('ask' in turn.move.step ? turn : callOff(pending.draft));
+}
+
+function resume(pending: Pending, heard: Heard, situation: Situation): Turn {
+  const { phrase, drafts, mood } = heard;
+  const revised = revise(pending, heard, situation);
+  if (revised) {
+    return { ...revised, withdraws: !pending.choices };
   }
   const turn = open(heard, situation);
-  if (
-    pending.choices &&
-    turn.move.topic === null &&
-    phrase.split(' ').length <= SHORT_ANSWER_WORDS
-  ) {
+  const isLost = turn.move.topic === null;
+  if (!pending.choices) {
+    const objects =
+      (mood === 'prohibition' || (mood === 'negation' && isLost)) &&
+      drafts.every(({ type }) => type === pending.draft.type);
+    return { ...turn, withdraws: corrects(phrase) || objects };
+  }
+  if (isLost && phrase.split(' ').length <= SHORT_ANSWER_WORDS) {
     const again = advance(pending.draft, situation);
     return { ...again, move: { ...again.move, repeated: true } };
   }
-  const forbids =
-    moodOf(phrase, typed) === 'prohibition' &&
-    drafts.every(({ type }) => type === pending.draft.type);
-  return { ...turn, withdraws: corrects(phrase) || forbids };
+  return turn;
 }
 
-/** Decides what to do with a message. It reads nothing and changes nothing. */
+/**
+ * Decides what to do with a message. It reads nothing and changes nothing. `openCard` is the last
+ * card, if it can still be confirmed: other questions may have come since.
+ */
 export function understand(
   classifier: Classifier,
   typed: string,
   situation: Situation,
   memory?: Memory,
+  openCard?: Draft,
 ): Turn {
-  const names = new Set(situation.payees.flatMap(nameWords).flat());
-  const phrase = phraseOf(
-    typed.slice(0, LONGEST_REQUEST),
-    situation.language,
-    names,
-  );
+  const phrase = phraseOf(typed.slice(0, LONGEST_REQUEST), situation);
   const ranking = classifier.rank(typed);
   if (Math.max(typed.length, phrase.length) > LONGEST_REQUEST) {
     return answerOrGuess(ranking, phrase, situation.today);
@@ -143,15 +100,15 @@ export function understand(
       return answer(memory.topic, phrase, focus);
     }
   }
-  const heard = {
-    typed,
-    phrase,
-    ranking,
-    ...draftsIn(phrase, likelyTopic(ranking, ANSWERS_FROM), situation),
-  };
-  return memory && 'draft' in memory
-    ? resume(memory, heard, situation)
-    : open(heard, situation);
+  const heard = hear(classifier, { typed, phrase, ranking }, situation);
+  if (memory && 'draft' in memory) {
+    return resume(memory, heard, situation);
+  }
+  const revised =
+    openCard &&
+    (callsOff(phrase) || corrects(phrase)) &&
+    revise({ draft: openCard, choices: null }, heard, situation);
+  return revised ? { ...revised, withdraws: true } : open(heard, situation);
 }
 
 /** Patterns compile when first used: this pays for it at start-up, and not during a card payment. */

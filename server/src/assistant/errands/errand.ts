@@ -55,7 +55,8 @@ export interface Question {
 }
 
 /** A request leads to its action, to a question, or to the reason why there is nothing to do. */
-export type Step = { action: ProposedAction } | Question | { moot: Words };
+export type Step =
+  { action: ProposedAction } | Question | { moot: Words; link: Place };
 
 /** One kind of action, from the words that ask for it to its proposal. */
 export interface Errand {
@@ -65,6 +66,8 @@ export interface Errand {
   verbs: RegExp;
   /** Words that make the message about something else. */
   unless?: RegExp;
+  /** Whether its verbs bear on its own object: not so in "block Netflix" or a bare "add 10". */
+  isMeant?(phrase: string): boolean;
   /** Words of time that do not put it off: "my weekly limit". */
   timeless?: RegExp;
   /** Whether the message names its object so clearly that the topic does not matter. */

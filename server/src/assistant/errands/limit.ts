@@ -7,7 +7,7 @@ import { LIMIT_NAMES } from '../../cards/controls';
 import { en, fr } from '../../text/words';
 import { readAmount } from '../slots/amounts';
 import { onlyFillers } from '../slots/fillers';
-import { anyOf, keysFound, oneOf, sole, without } from '../text';
+import { anyOf, keysFound, oneOf, sole, TAKEN, without } from '../text';
 import {
   askAmount,
   type Errand,
@@ -35,16 +35,20 @@ const CARD_LIMIT = anyOf(
 const WINDOW = anyOf(
   '(?:30|7) (?:days?|jours), monthly, weekly, mensuel(?:le)?, hebdo*, (?:a|per|par) (?:month|week|mois|semaine)',
 );
+/** Windows that no limit has. */
+export const OTHER_WINDOW =
+  anyOf(`daily, yearly, annual, (?:a|per|each) (?:day|year), per (?:transaction|payment|purchase),
+  quotidien*, journalier*, annuel*, par (?:jour|an|operation|paiement|achat)`);
 
 const WAYS = {
-  up: anyOf(`raise, increase, bump, push, hike, expand, (?:re)?hausse[rz]?, eleve[rz]?, gonfle[rz]?, pousse[rz]?, ^augmentation, extend, boost, lift, (?<!set )up, add, higher, more,
+  up: anyOf(`raise, increase, bump, push, hike, expand, (?:re)?hausse[rz]?, eleve[rz]?, gonfle[rz]?, pousse[rz]?, (?<=^|une )augmentation, extend, boost(?:e[rz]?)?, lift, (?<!set )up, add, higher, more,
     augmente[rz]?, (?:re)?monte[rz]?, releve[rz]?, r?ajoute[rz]?, de plus`),
-  down: anyOf(`lower, reduce, shrink, trim, ^diminution, ^reduction, decrease, cut, drop, down, less, off, a?baisse[rz]?,
-    redui(?:s|t|re|sez), diminue[rz]?, descend(?:s|re|ez)?, enleve[rz]?, de moins`),
+  down: anyOf(`lower, reduce, shrink, trim, (?<=^|une )(?:diminution|reduction), decrease, cut, drop, down, less, off, a?baisse[rz]?,
+    redui(?:s|t|re|sez), diminue[rz]?, descend(?:s|re|ez)?, enleve[rz]?, retire(?= \\d), de moins`),
 };
 const SETTING =
   anyOf(`set, change, make, put, adjust, modify, edit, alter, amend, reset, remet(?:s|tre|tez), repasse[rz]?, restrein*, restrict, update, bring, move, max out, ^(?:limit|cap|limite[rz]?),
-  (?:want|like|need) (?:a|my)(?= .*\\d), (?:veux|voudrais|aimerais) une?(?= .*\\d), be able to, let me(?= (?:withdraw|spend|take out) up to), autorise[rz]? moi, pouvoir,
+  (?:want|like|need) (?:a|my)(?= .*\\d), (?:veux|voudrais|aimerais) une?(?= .*\\d), (?<=${TAKEN} )(?:have|get|avoir), be able to, let me(?= (?:withdraw|spend|take out) up to), autorise[rz]? moi, pouvoir,
   met(?:s|tre|tez)?, passe[rz]?, fixe[rz]?, change[rz], modifie[rz]?, regle[rz]?, porte[rz]?,
   ramene[rz]?, defini[rs], ajuste[rz]?, plafonne[rz]?, limiter`);
 const CEILING = anyOf('(?:to|au) (?:the )?max(?:imum)?, max out');
@@ -53,9 +57,9 @@ const SUM = '(?:eur )?\\d[\\d.,]*(?: eur)?';
 const OLD_VALUE = anyOf(
   `(?:from|de) ${SUM}(?= (?:up |down )?(?:to|a) (?:eur )?\\d)`,
 );
-const TO_A_VALUE = anyOf(`(?:to|at|a) ${SUM}`);
+const TO_A_VALUE = anyOf(`(?:to|at|a|make it|soit de) ${SUM}`);
 const BY_A_VALUE = anyOf(
-  `(?:by|de|add|r?ajoute[rz]?|enleve[rz]?) ${SUM}, ${SUM} (?:more|less|off|higher|lower|de plus|de moins)`,
+  `(?:by|de|add|r?ajoute[rz]?|enleve[rz]?|retire) ${SUM}, ${SUM} (?:more|less|off|higher|lower|de plus|de moins)`,
 );
 
 const WHICH_LIMIT: Question = {
@@ -97,8 +101,11 @@ function impliedLimit(
 export const setLimit: Errand = {
   topics: ['limits'],
   verbs: oneOf(WAYS.up, WAYS.down, SETTING),
-  unless: anyOf(
-    'overdraft, decouvert, budget, goal, objectif, savings, livret, epargne, top up, transfers?, virements?, direct debits?, prelevements?',
+  unless: oneOf(
+    OTHER_WINDOW,
+    anyOf(
+      'overdraft, decouvert, budget, goal, objectif, savings, livret, epargne, top up, transfers?, virements?, direct debits?, prelevements?',
+    ),
   ),
   timeless: WINDOW,
   isPlain: (phrase, { amount, limit }) =>
@@ -178,6 +185,7 @@ export const setLimit: Errand = {
             en: `The limit cannot go that low. ${question.en}`,
             fr: `Le plafond ne peut pas descendre autant. ${question.fr}`,
           },
+          link: { to: 'limits', id: card.id },
         }
       : askAmount(amount, {
           en: `What should the new limit be? ${question.en}`,

@@ -3,8 +3,8 @@ import { anyOf, keysFound, oneOf, sole, without } from '../text';
 import { askAmount, type Errand, type Question, type Slots } from './errand';
 
 const SAVINGS = anyOf(
-  `savings?(?: account| pot)?, piggy bank, (?:compte|livret) (?:d )?epargne,
-  livret, (?<=(?:mon|l|en|vers|sur|depuis) )epargne, economies, tirelire`,
+  `savings?(?: account| pot)?, piggy bank, (?<=the |my )pot, rainy day (?:pot|fund), nest egg, (?:compte|livret) (?:d )?epargne,
+  livret, (?<=(?:mon|l|en|vers|sur|depuis) )epargne, economies, tirelire, (?<=de [lm]a |ma )cagnotte`,
   'g',
 );
 const CURRENT = anyOf(
@@ -13,23 +13,32 @@ const CURRENT = anyOf(
   'g',
 );
 
-const MINE = '(?:(?:my|the|mon|mes|ma|le|la|l) )?';
+const MINE = '(?:(?:my|me|the|mon|mes|ma|le|la|l) )?';
 const FROM = `(?:from|out of|off|depuis|du|de) ${MINE}`;
 const TO = `(?:to|(?<!dip )into|vers) ${MINE}`;
 const ON = `(?:in|on|onto|sur|dans|au|a|en) ${MINE}`;
 
+const ASIDE = anyOf(
+  'aside, (?<!right |straight )away(?! to), rainy day, de cote, en reserve',
+);
 const VERBS = {
-  in: anyOf(`save, stash, ^bank, credit, fund, invest, credite[rz]?, recharge[rz]?, investis, deposit, add, feed, top up, aside, away, epargne[rz]?,
-    economise[rz]?, de cote, ajoute[rz]?, alimente[rz]?, approvisionne[rz]?, rajoute[rz]?, depose[rz]?, place[rz]?`),
-  out: anyOf(`withdraw, take, draw, release, retrieve, recover, remove, grab, tire[rz]?, debite[rz]?, pique[rz]?, pull, dip, empty, retire[rz]?, sors,
+  in: anyOf(`save, stash, squirrel, planque[rz]?, saved, added, boost, depot, stocke[rz]?, (?:keep|garde[rz]?)(?=.* (?:aside|de cote)), ^bank, credit, fund, invest, credite[rz]?, recharge[rz]?, renfloue[rz]?(?= ${MINE}savings), investis, deposit, add, feed, top up, ${ASIDE.source}, epargne[rz]?,
+    economise[rz]?, ajoute[rz]?, alimente[rz]?, approvisionne[rz]?, rajoute[rz]?, depose[rz]?, place[rz]?`),
+  out: anyOf(`withdraw, take, draw, release, retrieve, recover, remove, grab, raid, taken, withdrawn, nab, fetch, extract, chope[rz]?, libere[rz]?, ponctionne[rz]?, borrow, emprunte[rz]?, cash out, free up, recup, tape[rz]?, tire[rz]?, debite[rz]?, pique[rz]?, pull, dip, empty, retire[rz]?, sors,
     sort(?:ir|ez)?, recupere[rz]?, (?:re)?pren(?:ds?|dre|ez), pioche[rz]?,
     rapatrie[rz]?, vide[rz]?, enleve[rz]?, preleve[rz]?, puise[rz]?, debloque[rz]?,
     retrait, withdrawal`),
 };
 const MOVING =
-  anyOf(`move, put, pay, transfer, send, shift, pop, stick, chuck, throw, park, tuck,
+  anyOf(`moved?, transferred, put, place, slip, slide, sling, plonk, wire, switch, return, allocate, cale[rz]?, pose[rz]?, file[rz]?, balance[rz], rebascule[rz]?, reverse[rz]?, pay, transfer, send, shift, pop, stick, chuck, bung, sweep, drop, dump, shove, whack, toss, fous, foutre, glisse[rz]?, throw, park, tuck,
   (?:re)?met(?:s|tre|tez)?, vire[rz]?, virement, transfere[rz]?, verse[rz]?, passe[rz]?,
   envoie, envoye[rz], bascule[rz]?, deplace[rz]?, colle[rz]?, bouge[rz]?, renvoie, ramene[rz]?, range[rz]?, balance(?= \\d), versement, transfert`);
+const SAVING = oneOf(
+  ASIDE,
+  anyOf(
+    'savings, (?<!\\b(?:i|you|we) )save, stash, planque[rz]?, ^bank, (?<!j )(?:epargne|economise)[rz]?',
+  ),
+);
 const NEEDING = anyOf('give, get, bring, need, want, besoin, faut, faudrait');
 
 /** The surest sign first: "take 50 from my account" saves, and "prends 50 sur mon livret" does not. */
@@ -80,9 +89,9 @@ export const moveSavings: Errand = {
     anyOf(`savings?(?: account)?(?: up| down)? to (?:eur )?\\d+, (?:livret|epargne) a \\d+,
  goal, target, objectif, automati*, cancel*, stop, annul*, arret*,
     interest, interets?, (?:his|her|their|s) savings, (?:son|leur) (?:livret|epargne)`),
+  isMeant: phrase => SAVING.test(withAccountsNamed(phrase)),
   isPlain: (phrase, { amount }) =>
-    amount !== undefined &&
-    /\b(?:savings|aside|de cote)\b/.test(withAccountsNamed(phrase)),
+    amount !== undefined && SAVING.test(withAccountsNamed(phrase)),
 
   read(phrase, { language }) {
     const text = withAccountsNamed(phrase);

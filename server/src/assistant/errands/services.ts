@@ -11,27 +11,31 @@ import { anyOf, keysFound, oneOf, sole, without } from '../text';
 import type { Errand } from './errand';
 
 const OPTIONS: Record<OptionCode, RegExp> = {
-  insurance: anyOf('insurance, assurance'),
+  insurance: anyOf(
+    'insurance, insure(?= me), (?<=me |be |get )insured, (?<=etre )assuree?, assurance, assure[rz]?(?= moi), (?<=m )assurer',
+  ),
   assistance: anyOf('assistance(?! with| to [^m]| in | pour)'),
   round_up: anyOf('round(?:ing)? ?ups?, rounding, spare change, arrondi*'),
 };
 /** A negation that asks for something: to turn an option off. */
-export const NO_LONGER_WANTED = `(?:no longer (?:want|need)|do not (?:want|need)(?=.{0,40} any ?(?:more|longer))|(?:ne )?veux plus)(?=.{0,16} (?:insurance|assurance|assistance|round|arrondi))`;
+export const NO_LONGER_WANTED = `(?:no more|^plus d[e]?|no longer (?:want|need)|do not (?:want|need)(?=.{0,40} any ?(?:more|longer))|(?:ne )?veux plus|(?:n ai )?plus besoin)(?=.{0,16} (?:insurance|assurance|assistance|round|arrondi))`;
+const INSURING =
+  'insure me, (?:get me|to be|to get) insured, assure[rz]? moi, m assurer(?! qu| d), (?:veux|voudrais|aimerais) etre assuree?';
 const SWITCHES = {
-  on: anyOf(`(?:turn|switch|put) (?:[a-z]+ ){0,4}on, on$, (?:re)?activate, enable, add, start, ^round up my, subscribe,
-    sign (?:me )?up, opt (?:me )?in(?:to)?, take out, (?:re)?active[rz]?, r?ajoute[rz]?, souscri*, allume[rz]?, lance[rz]?, demarre[rz]?, enclenche[rz]?, abonne[rz]?, adhere[rz]?, enroll?, set up, join, inscri*, ^activation`),
+  on: anyOf(`(?:turn|switch|put) (?:[a-z]+ ){0,4}on, on(?= please$| stp$| svp$|$), arrondir, ^arrondis(?= mes), ${INSURING}, (?:re)?activate, enable, add, start, ^round up my, subscribe,
+    sign (?:me )?up, opt (?:me )?in(?:to)?, take out, (?:re)?active[rz]?, r?ajoute[rz]?, souscri*, allume[rz]?, lance[rz]?, demarre[rz]?, enclenche[rz]?, (?:re)?met(?:s|tre|tez) en (?:route|marche|place), abonne[rz]?, adhere[rz]?, enroll?, set up, join, inscri*, ^activation`),
   off: anyOf(`off, deactivate, disable, remove, stop, cancel, drop, end, unsubscribe, get rid of, ${NO_LONGER_WANTED},
-    opt (?:me )?out, desactive[rz]?, desinscri*, desabonne[rz]?, etein*, suspend*, mets? fin, mettre fin, pause, terminate, delete, ditch, quit, ^desactivation, ^resiliation, resilie[rz]?, arrete[rz]?, enleve[rz]?, coupe[rz]?,
+    opt (?:me )?out, desactive[rz]?, desinscri*, desabonne[rz]?, etein*, suspend*, mets? fin, mettre fin, pause, terminate, delete, ditch, done with, ^fini, kill, scrap, axe, bin, vire[rz]?, degage[rz]?, quit, ^desactivation, ^resiliation, resilie[rz]?, arrete[rz]?, enleve[rz]?, coupe[rz]?,
     supprime[rz]?, annule[rz]?, retire[rz]?, stoppe[rz]?`),
 };
 const AN_OPTION = oneOf(...Object.values(OPTIONS)).source;
 const THE_OPTION = `(?:(?:the|my|to|for|of|from|travel|l|les|mon|mes|a|de?|option|moi) ){0,3}(?:${AN_OPTION})`;
 const WANTING = anyOf(
-  `(?:want|like|love|buy|need(?! assistance)|get the|me faut|(?:get|give) me|take|veux|voudrais|aimerais|prends|prendre|mets|mettre) ${THE_OPTION}`,
+  `(?:want|like|love|buy|try|essayer|tester|need(?! assistance)|get the|me faut|(?:get|give) me|take|veux|voudrais|aimerais|prends|prendre|mets|mettre) ${THE_OPTION}`,
 );
 const SWITCHING = oneOf(SWITCHES.on, SWITCHES.off);
 const SWITCHES_AN_OPTION = anyOf(
-  `(?:${SWITCHING.source}) ${THE_OPTION}, ${THE_OPTION} (?:back )?(?:on|off)$`,
+  `(?:${SWITCHING.source}) ${THE_OPTION}, ${THE_OPTION} (?:back )?(?:on|off)(?: please| stp| svp)?$, ${INSURING}`,
 );
 
 export const setOption: Errand = {
@@ -95,7 +99,7 @@ const PLANS: Record<PlanCode, RegExp> = {
   ),
   middle: anyOf('middle, mid, medium, intermediaire, milieu'),
   top: anyOf(
-    'top(?! (?:it |me |my [a-z]+ )?ups?\\b| off\\b| merci), premium, highest, haut de gamme',
+    'top(?! (?:it |me |my [a-z]+ )?ups?\\b| off\\b|(?<=^top|est top) merci), premium, highest, haut de gamme',
   ),
 };
 const A_PLAN = `(?:${oneOf(...Object.values(PLANS)).source})`;
@@ -108,12 +112,12 @@ const PLAN_LEFT = anyOf(
 );
 const CHANGING =
   anyOf(`upgrade, downgrade, switch, change, move, go, put, bump, drop, take, subscribe,
-  sign (?:me )?up, (?:want|like|(?:get|give) me|veux|voudrais|aimerais)(?= ${THE_PLAN}| a cheaper),
+  sign (?:me )?up, (?:want|like|(?:get|give) me|(?:file|donne)z? moi|veux|voudrais|aimerais)(?= ${THE_PLAN}| a cheaper),
   (?:re)?passe[rz]?, change[rz], bascule[rz]?, retrograde[rz]?, monte[rz]?, (?:re)?descend*,
-  reven(?:ir|ez), reviens, evoluer, get me, (?:sur|de)classe[rz]?, choisir, choose, pick, migrate, swap, revert, return, retourne[rz]?, (?:re)?met(?:s|tre|tez), prends, prendre, choisis, opte[rz]?, migre[rz]?, make me,
-  ^${THE_PLAN}(?: plan)?(?= (?:please|pls|svp|stp)$), souscri*`);
+  reven(?:ir|ez), reviens, evoluer, get me, (?:sur|de)classe[rz]?, choisir, choose, pick, pars(?= sur), prefer(?:e|erais)?, (?:be on|etre en)(?= ${THE_PLAN}), migrate, swap, revert, return, retourne[rz]?, ^(?:back|retour|passage), (?:re)?met(?:s|tre|tez), prends, prendre, choisis, opte[rz]?, migre[rz]?, make me,
+  ^${THE_PLAN}(?: plan)?(?= (?:please|svp|stp)$), souscri*`);
 const TO_A_PLAN = anyOf(
-  `(?:to|on|for|pour|en|a|au|sur|vers) ${THE_PLAN}(?! of)`,
+  `(?:to|on|for|pour|en|a|au|sur|vers|moi) ${THE_PLAN}(?! of), ^${THE_PLAN} (?:please|svp|stp)$`,
 );
 
 export const changePlan: Errand = {

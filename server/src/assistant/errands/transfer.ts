@@ -2,15 +2,22 @@ import { inEach } from '../../text/words';
 import { addDays } from '../../time/days';
 import { readAmount } from '../slots/amounts';
 import { MONTH } from '../slots/calendar';
+import { UNCLEAR } from '../slots/dates';
 import {
   readPayee,
   SENDING,
   type KnownPayee,
   type PayeeSlot,
 } from '../slots/payees';
-import { mentionsTime, readSchedule, UNCLEAR } from '../slots/schedule';
+import { mentionsTime, readSchedule, repeats } from '../slots/schedule';
 import { anyOf, sole, without } from '../text';
-import { askAmount, type Choice, type Errand, type Question } from './errand';
+import {
+  askAmount,
+  type Choice,
+  type Errand,
+  type Question,
+  type Step,
+} from './errand';
 
 const MOST_CHOICES = 6;
 const STANDING = anyOf(
@@ -24,10 +31,18 @@ const DATED_REASON =
 
 const WHEN: Question = {
   ask: {
-    en: 'Which day should it leave? I can send it now, on one date, or every week or month from a date. For an end date, use the Transfer screen.',
-    fr: 'Quel jour doit-il partir ? Je peux l’envoyer maintenant, à une date, ou chaque semaine ou chaque mois à partir d’une date. Pour une date de fin, passez par l’écran Virement.',
+    en: 'Which day should it leave? I can send it now, on one date, or every week or month from a date.',
+    fr: 'Quel jour doit-il partir ? Je peux l’envoyer maintenant, à une date, ou chaque semaine ou chaque mois à partir d’une date.',
   },
   choices: [],
+  link: { to: 'new_transfer' },
+};
+
+const OTHER_SCHEDULE: Step = {
+  moot: {
+    en: 'I cannot set up that schedule. A standing order goes every week or every month, and its end date is set on the Transfer screen.',
+    fr: 'Je ne peux pas programmer cela. Un virement permanent part chaque semaine ou chaque mois, et sa date de fin se règle sur l’écran Virement.',
+  },
   link: { to: 'new_transfer' },
 };
 
@@ -105,7 +120,16 @@ export const transfer: Errand = {
     payee !== undefined && (payee.sure || amount !== undefined),
 
   read(phrase, { today, payees, language }, earlier) {
-    const { day, recurrence, rest: undated } = readSchedule(phrase, today);
+    const standing = STANDING.test(phrase) || undefined;
+    const {
+      day,
+      recurrence,
+      rest: undated,
+    } = readSchedule(
+      phrase,
+      today,
+      standing ?? earlier.standing ?? repeats(earlier.recurrence),
+    );
     // Once asked "which Marie?", "Martin" means Marie Martin and not Paul Martin.
     const offered = payees.filter(
       ({ id }) =>
@@ -124,12 +148,15 @@ export const transfer: Errand = {
       payee,
       day: mentionsTime(unnamed) || DATED_REASON.test(undated) ? UNCLEAR : day,
       recurrence,
-      standing: STANDING.test(phrase) || undefined,
+      standing,
       rest,
     };
   },
 
   next({ amount, payee, day, recurrence, standing }, { today, payees }) {
+    if (recurrence === 'other') {
+      return OTHER_SCHEDULE;
+    }
     const recipient = payees.find(
       ({ id }) => payee?.sure && payee.ids.includes(id),
     );
@@ -153,7 +180,7 @@ export const transfer: Errand = {
       payeeId: recipient.id,
       amountCents: amount,
     } as const;
-    if (recurrence === 'weekly' || recurrence === 'monthly') {
+    if (repeats(recurrence)) {
       const executeOn = day ?? addDays(today, 1);
       return { action: { ...order, mode: 'recurring', executeOn, recurrence } };
     }

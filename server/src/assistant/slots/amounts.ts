@@ -1,7 +1,7 @@
 import { parseAmount } from '@galet/contract/amounts';
 import type { Language } from '@galet/contract/language';
 import { anyOf, sole, TAKEN } from '../text';
-import { isFiller } from './fillers';
+import { isBoundary } from './fillers';
 
 export type AmountDoubt = 'unclear' | 'several' | 'foreign';
 /** Cents, or why the amount that was given cannot be trusted. */
@@ -27,6 +27,9 @@ const ARITHMETIC = anyOf(`half, quarter, third, double, twice, triple, times,
   fois, pourcents?, chacune?, moins, quelques, [a-z]{3,}(?<!proch|sem|cert)aines?(?= d),
   milliers?, milliards?, x, everything, except, keep, the rest, sauf, le reste, garde`);
 
+/** "50 for my half of the hotel" asks for no sum to be worked out. */
+const PURPOSE = /\b(?:for|pour) (?:my|his|her|our|the|ma|sa|la|notre) [a-z]+/;
+
 /** "On 15" may be a day, "1m" a million, "50c" small change. */
 const SUSPECT =
   /\b(?:(?:on|at|the|le) (?:[12]?\d|3[01])(?![\d.,]| eur)|\d+ (?:m|c(?! est))|(?<![.,]|eur )0\d+)\b/;
@@ -48,7 +51,7 @@ function centsOf(
     .split(' ', 2);
   const reading = parseAmount(figure, language);
   // "50 baht", "3 coffees": a bare figure before an unknown word may count something else.
-  if (!reading.ok || !(before || after || change || isFiller(next))) {
+  if (!reading.ok || !(before || after || change || isBoundary(next))) {
     return undefined;
   }
   const extra = Number(cents ?? bareCents ?? 0);
@@ -77,7 +80,11 @@ export function readAmount(
       rest: text.replace(OTHER_CURRENCY, TAKEN).replace(AMOUNT, TAKEN),
     };
   }
-  if (sums.has(undefined) || SUSPECT.test(text) || ARITHMETIC.test(rest)) {
+  if (
+    sums.has(undefined) ||
+    SUSPECT.test(text) ||
+    ARITHMETIC.test(rest.replace(PURPOSE, ''))
+  ) {
     return { amount: 'unclear', rest: rest.replace(ARITHMETIC, TAKEN) };
   }
   return { amount: sole([...sums]) ?? 'several', rest };

@@ -43,8 +43,9 @@ const SMALL_NUMBER = anyOf(
   [...UNDER_A_HUNDRED.keys()].sort((a, b) => b.length - a.length).join(', '),
   'g',
 );
-const ORDINAL = anyOf(
-  `(?<=(?:the|${MONTH}) )(?:#([23]0) )?(${ORDINALS.join('|')})`,
+const NTH = either(ORDINALS.join(', '));
+const ORDINAL = new RegExp(
+  `(?:#([23]0) |(?<=\\b(?:the|${MONTH}) )|\\b(?=${NTH} (?:of )?${MONTH}\\b))(${NTH})\\b`,
   'g',
 );
 /** "Five cents" is small change, where "cinq cents" is five hundred. */
@@ -65,6 +66,7 @@ const NUMBER_AFTER = new RegExp(
 const HUNDREDS =
   /(?:(?:#?\b(\d\d?)|\ba) )?\bhundred\b(?:(?: and)? #(\d\d?)\b)?/g;
 const CENTAINES = /(?:#([2-9]) )?\bcents?\b(?: #(\d\d?)\b)?/g;
+const DECIMALS = /(\d) (?:point|virgule) #?(\d\d?)\b/g;
 const THOUSANDS =
   /(?:#?(?<![\d.,])(\d{1,3}(?:[.,]\d\d?)?) )?\b(?:thousand|mille)\b(?:(?: and| et)? (?:#|(?=\d{3}\b))(\d{1,3})\b)?/g;
 
@@ -86,11 +88,13 @@ function times(size: number): (all: string, ...parts: string[]) => string {
 /** Writes English and French numbers in figures: "deux cent dix" is 210, "the fifth" is "the 5 th". */
 export function inFigures(text: string, language: Language): string {
   const regular = text
+    .replace(/\bthirtieth\b/g, '30 th')
     .replace(/\bvingts\b/g, 'vingt')
     .replace(/(?<=vingt|[ae]nte) et (un|onze)e?\b/g, ' $1')
     .replace(/\ba (fiver|tenner)\b/g, (_, note) =>
       note === 'fiver' ? '5 eur' : '10 eur',
     )
+    .replace(/ and a half(?= thousand| grand)/g, ' point five')
     .replace(/\b(?:too|for)(?= hundred| thousand)/g, 'several')
     .replace(CENTS_AS_CHANGE, 'centimes')
     .replace(/\bsix cents\b(?! eur)/g, words =>
@@ -100,8 +104,9 @@ export function inFigures(text: string, language: Language): string {
     .replace(HUNDREDS, times(100))
     .replace(CENTAINES, times(100))
     .replace(/(?<=\d) (?:k\b|grand(?= to| in| from|$))/g, ' thousand')
+    .replace(/(\d) point #?(\d)(?= thousand)/g, '$1.$2')
     .replace(THOUSANDS, times(1000))
-    .replace(/(\d) (?:point|virgule) #?(\d\d?)\b/g, '$1.$2')
+    .replace(DECIMALS, '$1.$2')
     .replace(
       ORDINAL,
       (_, tens = '0', unit) =>

@@ -1,7 +1,7 @@
 import editDistance from 'damerau-levenshtein';
 import type { Payee } from '@galet/contract/api';
 import { anyOf, TAKEN, wordsOf } from '../text';
-import { isFiller } from './fillers';
+import { isBoundary, isFiller } from './fillers';
 
 export type KnownPayee = Pick<Payee, 'id' | 'name' | 'nickname' | 'iban'>;
 
@@ -10,6 +10,8 @@ export interface PayeeSlot {
   ids: string[];
   /** False for a near miss, or a name in a place where it may not be the payee's. */
   sure: boolean;
+  /** The words are one payee's name, wherever they stand. */
+  exact?: boolean;
 }
 
 interface Mention {
@@ -24,27 +26,32 @@ interface Mention {
 
 export const SENDING =
   anyOf(`send, transfer, wire, pay, give, move, shoot, ping, chuck, fire, lend,
-  bung, sling, toss, credit, credite[rz]?, adresse[rz], avance[rz]?(?= \\d), offre(?= \\d),
+  flick, zap, slide, spot, drop(?! me), throw, venmo, paypal, lydia, wero, get(?= (?:eur )?[\\d.,]+ (?:eur )?(?:over |across )?to), (?<=\\d |eur )(?:parte|partent|(?:to )?go(?= to)), queue, square, whizz, beam, dispatch, hand(?! in), pass(?= [a-z]+ (?:eur )?\\d| \\d), donate, initiate, arrange,
+  lache[rz]?, depanne[rz]?, expedie[rz]?, bascule[rz]?(?= \\d), balance[rz], bung, sling, toss, credit, credite[rz]?, adresse[rz], avance[rz]?(?= \\d), offre(?= \\d),
   renvoie, renvoye[rz], reverse[rz], transmet*, un versement, set up, met(?:s|tre|tez) en place, refile[rz]?, sent, paid, transferred, slip, forward, remit, settle, (?:mind|start) (?:sending|transferring|paying),
   rend(?:s|re|ez), prete[rz]?, fai(?:s|re|tes) (?:partir|parvenir), vir, passe[rz]?(?= \\d), prevoi[rs], un paiement,
   reimburse, repay, refund, schedule, standing order, (?:recurring|monthly|weekly|a) payment,
-  envoie?s?, envoyi?e[rz]?, vires?, viri?e[rz], virement, transfere[srz]?, transfert,
+  envoie?s?, envoye[rz]?, vire[srz]?, virement, transfere[srz]?, transfert,
   paies?, paye[srz]?, verse[srz]?, regle[srz]?, rembourse[srz]?, file[rz]?,
-  donne[rz]?, programme[rz]?, planifie[rz]?, balance(?= \\d)`);
+  donne[rz]?, programme[rz]?, planifie[rz]?, balance(?= \\d| lui| eur| a [a-z]+ \\d)`);
 
 const TITLE = anyOf(`mr, mrs, ms, miss, dr, m, mme, monsieur, madame, friend,
-  mate, sister, brother, son, daughter, wife, husband, cousine?, amie?, pote,
+  colleague, neighbou?r, flatmate, roommate, buddy, pal, partner, (?:girl|boy)friend, aunt, uncle, niece, nephew, cleaner, nanny, plumber,
+  collegue, voisine?, coloc, tante, oncle, neveu, nounou, plombier, cherie?, mate, sister, brother, son, daughter, wife, husband, cousine?, amie?, pote,
   copine, copain, soeur, frere, fils, fille, femme, mari`);
 const ADDRESSED =
-  /\b(?:to|a|au|vers|(?<!du |depuis le )compte d[e]?|profit d[e]?|faveur d[e]?)$/;
+  /\b(?:to|a|au|vers|(?<!du |depuis le )compte d[e]?|profit d[e]?|faveur d[e]?|benefice d[e]?|(?:attention|ordre|destination) d[e]?|favou?r of|up with|facture(?: d[e]?)?)$/;
 const POSSESSED = /\b(?:my|the|mon|ma|le|la|une?|au)$/;
 const BELONGING =
   /\b(?:of|from|de|d|du|depuis|his|their|sa|leur|to her)(?: my| the| mon| ma| la| le)?$/;
 const WITH_SOMEONE_ELSE =
-  /^(?:s (?!account|il |te )|in law|(?:and|et) (?!merci|thank))/;
+  /^(?:s (?!account|il |te )|in law|(?:and|et) (?!merci|thank|tell|say|let|dis|c est|that))/;
+const EVERYDAY =
+  /^(?:bill|will|mark|may|rose|grant|petit|grand|blanc|boulanger)$/;
+const PRONOUN = anyOf('her, him, them, lui, leur, la');
 const SAME_PERSON = [
-  /^(?:mum|mom|mummy|mother|maman|mere)$/,
-  /^(?:dad|daddy|father|papa|pere)$/,
+  /^(?:mum|mom|mummy|mommy|mam|mother|maman|mere|daronne)$/,
+  /^(?:dad|daddy|father|papa|pere|daron)$/,
   /^(?:landlord|proprietaire|proprio)$/,
 ];
 
@@ -68,7 +75,7 @@ export function isOneEditAway(typed: string, word: string): boolean {
 }
 
 /** Swapped or doubled letters make no other name. */
-function isSlip(typed: string, word: string): boolean {
+export function isSlip(typed: string, word: string): boolean {
   const letters = (text: string): string =>
     [...text.replace(/(.)\1/g, '$1')].sort().join('');
   return letters(typed) === letters(word);
@@ -121,19 +128,32 @@ function standsAsPayee(
 ): boolean {
   const lead = words.slice(0, start);
   const before = lead.filter(word => !TITLE.test(word)).join(' ');
-  const sinceVerb = lead.slice(
-    lead.findLastIndex(word => SENDING.test(word)) + 1,
-  );
+  const sinceVerb = wordsOf(lead.join(' ').split(SENDING).at(-1) ?? '');
   const introduced =
     ADDRESSED.test(before.replace(/ (?:my|the|mon|ma|le|la)$/, '')) ||
     (sinceVerb.every(saysNothing) && !BELONGING.test(before));
+  const next = words[end] ?? TAKEN;
   const complete =
-    (whole && end - start > 1) || saysNothing(words[end] ?? TAKEN);
+    (whole && end - start > 1) || saysNothing(next) || isBoundary(next);
+  const isSender =
+    start === 0 &&
+    SENDING.test(words[end] ?? '') &&
+    !words.some(word => PRONOUN.test(word));
   return (
     introduced &&
+    !isSender &&
     complete &&
     (whole || !POSSESSED.test(lead.join(' '))) &&
     !WITH_SOMEONE_ELSE.test(words.slice(end).join(' '))
+  );
+}
+
+/** The "bill" of "the EDF bill", when Bill is a payee too. */
+function isEverydayWord({ start, end }: Mention, words: string[]): boolean {
+  return (
+    EVERYDAY.test(words.slice(start, end).join(' ')) &&
+    !/^(?:to|a|and|et|or|ou)$/.test(words[start - 1] ?? 'to') &&
+    !SENDING.test(words[start - 1] ?? '')
   );
 }
 
@@ -156,15 +176,17 @@ export function readPayee(
       strength(mention) ===
       Math.max(...strongest.slice(mention.start, mention.end)),
   );
-  const certain = unbeaten.filter(({ nearMiss }) => !nearMiss);
+  const certain = unbeaten.filter(
+    mention => !mention.nearMiss && !isEverydayWord(mention, words),
+  );
   const best = certain.length > 0 ? certain : unbeaten;
   const [first] = best;
   if (!first) {
     return { rest: phrase };
   }
   const ids = [...new Set(best.map(({ id }) => id))];
-  const sure =
-    ids.length === 1 && !first.nearMiss && standsAsPayee(first, words);
+  const exact = ids.length === 1 && !first.nearMiss;
+  const sure = exact && standsAsPayee(first, words);
   best.forEach(({ start, end }) => words.fill(TAKEN, start, end));
-  return { payee: { ids, sure }, rest: words.join(' ') };
+  return { payee: { ids, sure, exact }, rest: words.join(' ') };
 }
