@@ -22,7 +22,8 @@ const AGREEING =
   go ahead, do it, oui, ouais, d accord, exact*, c est ca, vas y, allez y, valide*`);
 const CORRECTING =
   anyOf(`^(?:no|nope|nah|non|nan|sorry|pardon|oops|wait|attends), actually, instead, rather,
-  meant?, (?:make|send|change|set) (?:it|that), plutot, en fait, finalement, voulais dire, a la place`);
+  meant?, (?:make|send|change|set) (?:it|that), plutot, en fait, finalement, voulais dire,
+  a la place`);
 /** The value that a correction takes back: "60, not 50". */
 const TAKEN_BACK = anyOf(
   `(?:not|pas|instead of|au lieu de) (?:to |a |the |la )?(?:eur )?(?:\\d[\\d.,]*(?: eur)?|[a-z]+)`,

@@ -2,12 +2,12 @@ import type { Classifier, Guess } from '../classifier/classifier';
 import type { Situation } from '../errands/errand';
 import { readPayee } from '../slots/payees';
 import type { Subject } from '../topics';
-import { partsOf, paysSomeoneNamed, PUNCTUATION, withStory } from './clauses';
+import { partsOf } from './clauses';
 import { ANSWERS_FROM, likelyTopic } from './confidence';
 import { withoutContrast } from './corrections';
 import { moodOf, type Mood } from './mood';
-import { phraseOf } from './phrase';
 import { concerns, draftsIn, type Draft } from './requests';
+import { paysSomeoneNamed, withStory } from './story';
 
 interface Message {
   typed: string;
@@ -47,10 +47,7 @@ export function hear(
   };
 
   const topic = likelyTopic(ranking, ANSWERS_FROM);
-  const parts = partsOf(
-    typed.split(PUNCTUATION).map(text => phraseOf(text, situation)),
-    situation,
-  );
+  const parts = partsOf(typed, situation);
   if (!parts.story || !parts.request) {
     return read(whole, topic);
   }

@@ -13,7 +13,7 @@ const KEYWORDS =
   middle basic tomorrow monthly weekly every month monday tuesday wednesday
   thursday friday saturday sunday january february twenty thirty forty fifty
   sixty seventy eighty ninety trente quatre mille
-  hundred thousand euros please envoie rembourse reimburse transfere verrouille resilie virement bloque debloque carte virtuelle
+  hundred thousand euros please switch change schedule suspend subscribe bascule deverrouille degele programme diminue deposit depose recupere cancel reduce reactive envoie rembourse reimburse transfere verrouille resilie virement bloque debloque carte virtuelle
   physique commande plafond paiement retrait augmente baisse epargne livret
   assurance arrondi active desactive formule demain semaine prochain mercredi
   vendredi samedi dimanche janvier fevrier vingt quarante cinquante
@@ -28,7 +28,7 @@ const NOT_TYPOS =
   anyOf(`sent, spend, s[ae][ne]d, withdrew, older, basis, ever, black,
   car[else], car[nr]e, fifth, sixth, seventh, eighth?, ninth, mi(?:le|ll), t[er]nte, quart?e,
   fort[eh]?, thirsty, mouth, mont[ey]?, envoye, livre[rsz]?,
-  activite, saving`);
+  depense*, charge, chance, chante, activite, saving`);
 
 const TOKEN = /[a-z]+|(?:(?<=^| )-|(?<=^| )[.,])?\d+(?:[.,/-]\d+)*/g;
 const SPACED_THOUSANDS = /(?<![\d.,/-])\d{1,3}(?:[ ']\d{3})+(?!\d)/g;

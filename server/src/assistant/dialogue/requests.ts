@@ -33,14 +33,14 @@ export interface Draft {
 }
 
 /** "For a few days", "until I find it", "I travel tomorrow": a time that does not put the action off. */
-const TIME_AS_CONTEXT = anyOf(
-  `(?<!c est |it s )(?:for|until|till|before|because|as|since|i m|i am|pour|pendant|quelques|avant|car|parce|je pars|jusqu (?!a \\d)) ?\\b.*,
-  (?:stolen|lost|volee?|perdue?)(?: [a-z]+){0,3} ${WEEKDAY}`,
-);
+const TIME_AS_CONTEXT =
+  anyOf(`(?<!c est |it s )(?:for|until|till|before|because|as|since|i m|i am|pour|pendant|quelques|avant|car|parce|je pars|jusqu (?!a \\d)) ?\\b.*,
+  (?:stolen|lost|volee?|perdue?)(?: [a-z]+){0,3} ${WEEKDAY}`);
 
-const REASON = /\b(?:for|pour)(?: [a-z]+){1,3}$/;
+const REASON = /\b(?:for|pour)(?: [a-z]+){1,6}$/;
+const SUBJECT = anyOf('i, we, he, she, it, that, there, je, j, il, elle, ca');
 const STATING = anyOf(
-  'is, est, said, dit, earlier, ^(?!spending|recurring|standing|starting|morning|evening)[a-z]+(?:ed|ing), ^(?:got|lent|spent|have|owe|recu)',
+  'is, est, said, dit, earlier, ^(?!spending|recurring|standing|starting|morning|evening)[a-z]+(?:ed|ing), ^(?:got|lent|spent|have|owe|recu), y a, there s',
 );
 
 /** Adds what a phrase says to a draft. `unknown` holds the words that are left unexplained. */
@@ -83,9 +83,7 @@ function isTerse(
   const reason = REASON.exec(text)?.[0].split(' ');
   const odd = unknown.filter(word => !reason?.includes(word));
   const opensWithAVerb =
-    topic === own &&
-    unexplained(text)[0] === sole(odd) &&
-    !/\b(?:i|je|j)\b/.test(text);
+    topic === own && unexplained(text)[0] === sole(odd) && !SUBJECT.test(text);
   return (
     (odd.length === 0 || opensWithAVerb) &&
     !verbs.test(text) &&

@@ -1,7 +1,7 @@
 import { MONTH } from '../slots/calendar';
 import { anyOf } from '../text';
 
-/** Text-message spellings and slang, by the plain words that they stand for. */
+/** Text-message spellings, slang and subjunctives, by the plain words that they stand for. */
 const SHORTHAND = Object.entries({
   eur: 'euros?, balles?, (?<=\\d )(?:e|eu|eurs|boules|bal)',
   centimes: 'cts?',
@@ -10,10 +10,13 @@ const SHORTHAND = Object.entries({
   transfer: 'xfer, trf, tfr',
   block: 'blk, blck, bloc, blo(?:k|ke|q|qe|ker)',
   unblock: 'unblk, unblok',
-  card: 'crd, cad(?<=my cad)',
+  card: 'crd, (?<=my )cad',
   'out of': 'outta',
   passe: 'pase, pass(?= moi)',
-  mets: 'mai?s(?= \\d+ (?:eur )?(?:sur|de cote))',
+  rends: 'rende',
+  fais: 'fasses?',
+  prends: '(?:re)?prennes?',
+  mets: 'mettes?, mai?s(?= \\d+ (?:eur )?(?:sur|de cote))',
   // An apostrophe left out.
   '$1 $2':
     '([ld])(arrondis?|assurance|assistance|epargne|offre|option|envoyer|augmenter|activer|achats?|argent)',
@@ -35,7 +38,12 @@ const SHORTHAND = Object.entries({
   back: 'bak, bck',
   thanks:
     'thanks? (?:you )?(?:a (?:million|lot|bunch|ton)|(?:so|very) much|in advance), tha?nx, tks',
-  stp: 'steuple, steuplait, steup, stpl, siouplait',
+  stp: 's ?il (?:te|vous) plait, steuple, steuplait, steup, stpl, siouplait',
+  you: 'u, (?<=(?:can|could|would|will) )ya',
+  could: 'cud, cld',
+  quand: 'qd, qand, kan',
+  pourrais: 'pourai[st]?, (?<=tu )pourrai',
+  tout: 'tt',
   please: 'pl[sz]+, plis',
   demain: '2 main, 2 m 1, dmain, dem 1',
   'aujourd hui': 'auj, ajd',

@@ -23,6 +23,8 @@ const LONGEST_REQUEST = 500;
 const WARM_UP = [
   'envoie dix € à Marie après-demain',
   'no, 5',
+  'wrong amount',
+  'I owe Marie 5, pay her',
   'block my card',
   'switch to Top',
   'raise my cash limit by 5',

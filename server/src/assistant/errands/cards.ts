@@ -1,4 +1,5 @@
 import type { Words } from '../../text/words';
+import { PLEASE } from '../slots/fillers';
 import { anyOf, either, TAKEN } from '../text';
 import type { Errand, KnownCard } from './errand';
 import {
@@ -16,6 +17,7 @@ const WHICH =
 const THE_CARD = `(?:${WHICH} ){0,4}${CARD}`;
 const THE_ACCOUNT =
   '(?:my|the|mon|le) (?:[a-z]+ )?(?<!card )(?:account|compte)';
+const UNMISTAKABLE = '(?=[a-z]*(?:lock|freeze|bloque|gele|verrouille))';
 /** What may part the two halves of a verb: "turn my card back on". */
 const IT = `(?:${either(`${WHICH}, ${CARD}, it, one, account, back, to, be, have, is, temporarily, physique, virtuelle, bancaire, bleue`)} ){0,6}`;
 
@@ -26,25 +28,35 @@ const SOMETHING_ELSE = `pin, code, ${ONE_USE},
   direct debits?, prelevements?, notifications?, (?:apple|google) pay, card payment`;
 
 const BLOCKING =
-  either(`(?<!off )(?:block|freeze|lock|pause), suspend, immobilise[rz]?, disable, deactivate, kill, halt, bar(?= my), neutralise[rz]?, etein(?:s|dre|ez),
-  mind (?:blocking|freezing|locking), (?:turn|switch|shut) ${IT}off, shut (?:down(?= ${THE_CARD})|${IT}down),
-  (?:put|place) an? (?:[a-z]+ )?(?:hold|stop), ^hold(?= ${THE_CARD}),
-  (?:put|place) ${IT}hold, (?:want|needs?|like|get|(?<=^|please |${TAKEN} )have|make sure) ${IT}(?:blocked|frozen|locked|disabled|suspended|paused|deactivated|stopped)(?! card),
+  either(`(?<!off )(?:block|freeze|lock|pause), suspend, immobilise[rz]?, disable, deactivate,
+  kill, halt, bar(?= my), neutralise[rz]?, etein(?:s|dre|ez), mind (?:blocking|freezing|locking),
+  (?:turn|switch|shut) ${IT}off, shut (?:down(?= ${THE_CARD})|${IT}down),
+  (?:put|place) an? (?:[a-z]+ )?(?:hold|stop), ^hold(?= ${THE_CARD}), (?:put|place) ${IT}hold,
+  (?:want|needs?|like|get|(?:arrange|ask) for|(?<=^|please |${TAKEN} )have|make sure) ${IT}(?:blocked|frozen|locked|disabled|suspended|paused|deactivated|stopped)(?! card),
   put ${IT}ice, soit (?:bloquee|gelee|suspendue|desactivee|verrouillee),
   stop(?= ${THE_CARD}| all| any), bloque[rsz]?, (?<!le )blocage, gele[rz]?, verrouille[rz]?,
-  suspend(?:s|re|ez), desactive[rz]?, coupe[rz]?, fige[rz]?, stoppe[rz]?, arrete[rz]?(?= ma carte)`);
+  suspend(?:s|re|ez), desactive[rz]?, coupe[rz]?, fige[rz]?, stoppe[rz]?,
+  arrete[rz]?(?= ma carte)`);
 const UNBLOCKING =
   either(`un ?(?:block|freeze|lock|pause|suspend), re ?activate, re ?enable,
-  mind un(?:blocking|freezing|locking), enable, resume, restore, thaw, ^${THE_CARD} back on, defrost, release, revive, libere[rz]?, retabli(?:s|r|ssez), relance[rz]?, (?:turn|switch) ${IT}on,
-  (?:lift|remove|undo|cancel|take off) the (?:block|freeze|lock|hold), (?:take|get) ${IT}off (?:hold|freeze|pause|block|lock|ice), (?:want|need|like|get) ${IT}(?:working|active) again, take the (?:block|freeze|lock|hold) off,
+  mind un(?:blocking|freezing|locking), enable, resume, restore, thaw, ^${THE_CARD} back on,
+  defrost, release, revive, libere[rz]?, retabli(?:s|r|ssez), relance[rz]?,
+  (?:turn|switch) ${IT}on,
+  (?:lift|end|remove|undo|cancel|take off) the (?:block|freeze|lock|hold),
+  (?:take|get) ${IT}off (?:hold|freeze|pause|block|lock|ice),
+  (?:want|need|like|get) ${IT}(?:working|active) again, take the (?:block|freeze|lock|hold) off,
   (?:want|need|like|get) ${IT}un(?:blocked|frozen|locked), debloque[rsz]?, activate ${IT}again,
-  soit (?:debloquee|reactivee), remet(?:s|tre|tez)(?= ${THE_CARD}$), deblocage, reactivation, degele[rz]?, deverrouille[rz]?, reactive[rz]?, rallume[rz]?,
+  soit (?:debloquee|reactivee), remet(?:s|tre|tez)(?= ${THE_CARD}$), deblocage, reactivation,
+  degele[rz]?, deverrouille[rz]?, reactive[rz]?, rallume[rz]?,
   remet* ${IT}en (?:marche|service|route),
   (?:enleve|leve|retire|annule|supprime)[rz]? l[ea] (?:blocage|suspension|gel|pause)`);
 const ORDERING =
-  either(`(?<!my |card |the )order, request, give, (?:fai(?:s|tes)|donnez?|file)(?= moi), send, mail, ship, post, get, issue, want, need,
-  like, love, (?<=${TAKEN} )have, apply for, parvenir, adresse[rz], fourni(?:r|ssez), livre[rz], prends, prendre, souhaiterais, desire, expedie[rz]?, (?:lance|passe)[rz]? (?:la |une )?commande de?, place an order for, (?<!ma |la )commande[rz]?, envoie, envoye[rz], veux, voudrais, aimerais,
-  souhaite, faut, faudrait, besoin d, recevoir, obtenir, avoir, demande(?:[rz]| d)?`);
+  either(`(?<!my |card |the )order, request, give, (?:fai(?:s|tes)|donnez?|file)(?= moi), send,
+  mail, ship, post, get, issue, want, need, like, love, (?<=${TAKEN} |to )(?:have|receive|obtain),
+  apply for, parvenir, adresse[rz], fourni(?:r|ssez), livre[rz], prends, prendre, souhaiterais,
+  desire, expedie[rz]?, (?:lance|passe)[rz]? (?:la |une )?commande de?, place an order for,
+  (?<!ma |la )commande[rz]?, envoie, envoye[rz], veux, voudrais, aimerais, souhaite, faut,
+  faudrait, besoin d, recevoir, obtenir, avoir, demande(?:[rz]| de?)?`);
 
 function switching(
   type: 'block_card' | 'unblock_card',
@@ -52,9 +64,9 @@ function switching(
   from: KnownCard['status'],
   moot: Words,
 ): Omit<Errand, 'topics'> {
-  const plain = anyOf(
-    `${verbs} (?:sur |from |off )?${THE_CARD}, ${verbs}(?<=${CARD} (?:(?:back|on|off|en|physique|virtuelle) ){0,2}[a-z]+), ^(?=[a-z]*(?:lock|freeze|bloque|gele))${verbs}(?: it| la)?$`,
-  );
+  const plain = anyOf(`${verbs} (?:sur |from |off )?${THE_CARD},
+  ${verbs}(?<=${CARD} (?:(?:back|on|off|en|physique|virtuelle) ){0,2}[a-z]+),
+  ${UNMISTAKABLE}(?:(?<=^|\\bla )${verbs}$|${verbs} (?:it|la$))`);
   const asking = anyOf(verbs);
   return {
     verbs: asking,
@@ -97,10 +109,9 @@ export const unblockCard: Errand = {
   }),
 };
 
-const ORDERS_A_CARD = anyOf(
-  `${ORDERING} (?:(?:a|an|bien|me|my|the|new|another|une|moi|ma|la|nouvelle|vraie|physical|plastic|real|actual|proper|debit|bank) ){0,4}(?:${CARD}|(?<=physical |plastic )one|plastic$),
- ^(?:an? |une )?(?:physical card|carte physique) (?:order|please|svp|stp)$`,
-);
+const ORDERS_A_CARD =
+  anyOf(`${ORDERING} (?:(?:a|an|bien|me|my|the|new|another|une|moi|ma|la|nouvelle|vraie|physical|plastic|real|actual|proper|debit|bank) ){0,4}(?:${CARD}|(?<=physical |plastic )one|plastic$),
+  ^(?:an? |une )?(?:physical card|carte physique) (?:order|${PLEASE})$`);
 
 export const orderCard: Errand = {
   topics: ['order_card'],

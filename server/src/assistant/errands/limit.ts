@@ -47,10 +47,12 @@ const WAYS = {
     redui(?:s|t|re|sez), diminue[rz]?, descend(?:s|re|ez)?, enleve[rz]?, retire(?= \\d), de moins`),
 };
 const SETTING =
-  anyOf(`set, change, make, put, adjust, modify, edit, alter, amend, reset, remet(?:s|tre|tez), repasse[rz]?, restrein*, restrict, update, bring, move, max out, ^(?:limit|cap|limite[rz]?),
-  (?:want|like|need) (?:a|my)(?= .*\\d), (?:veux|voudrais|aimerais) une?(?= .*\\d), (?<=${TAKEN} )(?:have|get|avoir), be able to, let me(?= (?:withdraw|spend|take out) up to), autorise[rz]? moi, pouvoir,
-  met(?:s|tre|tez)?, passe[rz]?, fixe[rz]?, change[rz], modifie[rz]?, regle[rz]?, porte[rz]?,
-  ramene[rz]?, defini[rs], ajuste[rz]?, plafonne[rz]?, limiter`);
+  anyOf(`set, change, make, put, adjust, modify, edit, alter, amend, reset, remet(?:s|tre|tez),
+  repasse[rz]?, restrein*, restrict, update, bring, move, max out, ^(?:limit|cap|limite[rz]?),
+  (?:want|like|need) (?:a|my)(?= .*\\d), (?:veux|voudrais|aimerais) une?(?= .*\\d),
+  (?<=${TAKEN} )(?:have|get|avoir), be able to, let me(?= (?:withdraw|spend|take out) up to),
+  autorise[rz]? moi, pouvoir, met(?:s|tre|tez)?, passe[rz]?, fixe[rz]?, change[rz], modifie[rz]?,
+  regle[rz]?, porte[rz]?, ramene[rz]?, defini[rs], ajuste[rz]?, plafonne[rz]?, limiter`);
 const CEILING = anyOf('(?:to|au) (?:the )?max(?:imum)?, max out');
 
 const SUM = '(?:eur )?\\d[\\d.,]*(?: eur)?';
@@ -58,9 +60,8 @@ const OLD_VALUE = anyOf(
   `(?:from|de) ${SUM}(?= (?:up |down )?(?:to|a) (?:eur )?\\d)`,
 );
 const TO_A_VALUE = anyOf(`(?:to|at|a|make it|soit de) ${SUM}`);
-const BY_A_VALUE = anyOf(
-  `(?:by|de|add|r?ajoute[rz]?|enleve[rz]?|retire) ${SUM}, ${SUM} (?:more|less|off|higher|lower|de plus|de moins)`,
-);
+const BY_A_VALUE = anyOf(`(?:by|de|add|r?ajoute[rz]?|enleve[rz]?|retire) ${SUM},
+  ${SUM} (?:more|less|off|higher|lower|de plus|de moins)`);
 
 const WHICH_LIMIT: Question = {
   ask: {

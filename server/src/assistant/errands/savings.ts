@@ -22,7 +22,7 @@ const ASIDE = anyOf(
   'aside, (?<!right |straight )away(?! to), rainy day, de cote, en reserve',
 );
 const VERBS = {
-  in: anyOf(`save, stash, squirrel, planque[rz]?, saved, added, boost, depot, stocke[rz]?, (?:keep|garde[rz]?)(?=.* (?:aside|de cote)), ^bank, credit, fund, invest, credite[rz]?, recharge[rz]?, renfloue[rz]?(?= ${MINE}savings), investis, deposit, add, feed, top up, ${ASIDE.source}, epargne[rz]?,
+  in: anyOf(`save, stash, squirrel, planque[rz]?, saved, added, boost, depot, stocke[rz]?, (?:keep|garde[rz]?)(?=.* (?:aside|de cote)), ^bank, credit, fund, invest, credite[rz]?, recharge[rz]?, renfloue[rz]?(?= ${MINE}savings), investis, deposit, add, feed, top up, epargne[rz]?,
     economise[rz]?, ajoute[rz]?, alimente[rz]?, approvisionne[rz]?, rajoute[rz]?, depose[rz]?, place[rz]?`),
   out: anyOf(`withdraw, take, draw, release, retrieve, recover, remove, grab, raid, taken, withdrawn, nab, fetch, extract, chope[rz]?, libere[rz]?, ponctionne[rz]?, borrow, emprunte[rz]?, cash out, free up, recup, tape[rz]?, tire[rz]?, debite[rz]?, pique[rz]?, pull, dip, empty, retire[rz]?, sors,
     sort(?:ir|ez)?, recupere[rz]?, (?:re)?pren(?:ds?|dre|ez), pioche[rz]?,
@@ -30,9 +30,12 @@ const VERBS = {
     retrait, withdrawal`),
 };
 const MOVING =
-  anyOf(`moved?, transferred, put, place, slip, slide, sling, plonk, wire, switch, return, allocate, cale[rz]?, pose[rz]?, file[rz]?, balance[rz], rebascule[rz]?, reverse[rz]?, pay, transfer, send, shift, pop, stick, chuck, bung, sweep, drop, dump, shove, whack, toss, fous, foutre, glisse[rz]?, throw, park, tuck,
-  (?:re)?met(?:s|tre|tez)?, vire[rz]?, virement, transfere[rz]?, verse[rz]?, passe[rz]?,
-  envoie, envoye[rz], bascule[rz]?, deplace[rz]?, colle[rz]?, bouge[rz]?, renvoie, ramene[rz]?, range[rz]?, balance(?= \\d), versement, transfert`);
+  anyOf(`moved?, set, lay, transferred, put, place, slip, slide, sling, plonk, wire, switch,
+  return, allocate, cale[rz]?, pose[rz]?, file[rz]?, balance[rz], rebascule[rz]?, reverse[rz]?,
+  pay, transfer, send, shift, pop, stick, chuck, bung, sweep, drop, dump, shove, whack, toss,
+  fous, foutre, glisse[rz]?, throw, park, tuck, (?:re)?met(?:s|tre|tez)?, vire[rz]?, virement,
+  transfere[rz]?, verse[rz]?, passe[rz]?, envoie, envoye[rz], bascule[rz]?, deplace[rz]?,
+  colle[rz]?, bouge[rz]?, renvoie, ramene[rz]?, range[rz]?, balance(?= \\d), versement, transfert`);
 const SAVING = oneOf(
   ASIDE,
   anyOf(
@@ -49,7 +52,7 @@ const SIGNS = [
     ),
     out: anyOf(`${FROM}savings, ${TO}current`),
   },
-  VERBS,
+  { ...VERBS, in: oneOf(VERBS.in, ASIDE) },
   {
     in: anyOf(`(?:${MOVING.source}|^eur|^\\d).*${ON}savings`),
     out: anyOf(`${ON}current`),
@@ -98,7 +101,7 @@ export const moveSavings: Errand = {
     return {
       direction: directionOf(text),
       ...readAmount(
-        without(text, /\b(?:savings|current)\b/, this.verbs),
+        without(text, /\b(?:savings|current)\b/, this.verbs, ASIDE),
         language,
       ),
     };

@@ -7,6 +7,7 @@ import {
 } from '@galet/contract/plans';
 import { OPTION_NAMES } from '../../plans/changes';
 import { inEach } from '../../text/words';
+import { PLEASE } from '../slots/fillers';
 import { anyOf, keysFound, oneOf, sole, without } from '../text';
 import type { Errand } from './errand';
 
@@ -22,10 +23,10 @@ export const NO_LONGER_WANTED = `(?:no more|^plus d[e]?|no longer (?:want|need)|
 const INSURING =
   'insure me, (?:get me|to be|to get) insured, assure[rz]? moi, m assurer(?! qu| d), (?:veux|voudrais|aimerais) etre assuree?';
 const SWITCHES = {
-  on: anyOf(`(?:turn|switch|put) (?:[a-z]+ ){0,4}on, on(?= please$| stp$| svp$|$), arrondir, ^arrondis(?= mes), ${INSURING}, (?:re)?activate, enable, add, start, ^round up my, subscribe,
+  on: anyOf(`(?:turn|switch|put) (?:[a-z]+ ){0,4}on, on(?= ${PLEASE}$|$), arrondir, ^arrondis(?= mes), ${INSURING}, (?:re)?activate, enable, add, start, ^round up my, subscribe,
     sign (?:me )?up, opt (?:me )?in(?:to)?, take out, (?:re)?active[rz]?, r?ajoute[rz]?, souscri*, allume[rz]?, lance[rz]?, demarre[rz]?, enclenche[rz]?, (?:re)?met(?:s|tre|tez) en (?:route|marche|place), abonne[rz]?, adhere[rz]?, enroll?, set up, join, inscri*, ^activation`),
   off: anyOf(`off, deactivate, disable, remove, stop, cancel, drop, end, unsubscribe, get rid of, ${NO_LONGER_WANTED},
-    opt (?:me )?out, desactive[rz]?, desinscri*, desabonne[rz]?, etein*, suspend*, mets? fin, mettre fin, pause, terminate, delete, ditch, done with, ^fini, kill, scrap, axe, bin, vire[rz]?, degage[rz]?, quit, ^desactivation, ^resiliation, resilie[rz]?, arrete[rz]?, enleve[rz]?, coupe[rz]?,
+    opt (?:me )?out, desactive[rz]?, desinscri*, desabonne[rz]?, etein*, suspend*, met(?:s|tre|tez)? (?:fin|un terme), renonce[rz]?, discontinue, pause, terminate, delete, ditch, done with, ^fini, kill, scrap, axe, bin, vire[rz]?, degage[rz]?, quit, ^desactivation, ^resiliation, resilie[rz]?, arrete[rz]?, enleve[rz]?, coupe[rz]?,
     supprime[rz]?, annule[rz]?, retire[rz]?, stoppe[rz]?`),
 };
 const AN_OPTION = oneOf(...Object.values(OPTIONS)).source;
@@ -34,9 +35,8 @@ const WANTING = anyOf(
   `(?:want|like|love|buy|try|essayer|tester|need(?! assistance)|get the|me faut|(?:get|give) me|take|veux|voudrais|aimerais|prends|prendre|mets|mettre) ${THE_OPTION}`,
 );
 const SWITCHING = oneOf(SWITCHES.on, SWITCHES.off);
-const SWITCHES_AN_OPTION = anyOf(
-  `(?:${SWITCHING.source}) ${THE_OPTION}, ${THE_OPTION} (?:back )?(?:on|off)(?: please| stp| svp)?$, ${INSURING}`,
-);
+const SWITCHES_AN_OPTION = anyOf(`(?:${SWITCHING.source}) ${THE_OPTION},
+  ${THE_OPTION} (?:back )?(?:on|off)(?: ${PLEASE})?$, ${INSURING}`);
 
 export const setOption: Errand = {
   topics: ['options'],
@@ -47,8 +47,11 @@ export const setOption: Errand = {
   isPlain: phrase => SWITCHES_AN_OPTION.test(phrase),
 
   read(phrase) {
-    // "Turn off round-up on my card" has an "on" too, and "I want it off" a "want".
-    const off = SWITCHES.off.test(phrase);
+    // "Turn off round-up on my card" has an "on" too, "I want it off" a "want",
+    // and the "off" of "off to Peru, add assistance" comes before the request.
+    const off = SWITCHES.off.test(
+      phrase.slice(Math.max(0, phrase.search(SWITCHES_AN_OPTION))),
+    );
     const options = keysFound(OPTIONS, phrase);
     const on = this.verbs.test(phrase) || undefined;
     return {
@@ -99,7 +102,7 @@ const PLANS: Record<PlanCode, RegExp> = {
   ),
   middle: anyOf('middle, mid, medium, intermediaire, milieu'),
   top: anyOf(
-    'top(?! (?:it |me |my [a-z]+ )?ups?\\b| off\\b|(?<=^top|est top) merci), premium, highest, haut de gamme',
+    'top(?! (?:it |me |my [a-z]+ )?ups?\\b| off\\b|(?<=^top|est top) (?:merci|thanks?|thx|cheers)), premium, highest, haut de gamme',
   ),
 };
 const A_PLAN = `(?:${oneOf(...Object.values(PLANS)).source})`;
@@ -112,12 +115,16 @@ const PLAN_LEFT = anyOf(
 );
 const CHANGING =
   anyOf(`upgrade, downgrade, switch, change, move, go, put, bump, drop, take, subscribe,
-  sign (?:me )?up, (?:want|like|(?:get|give) me|(?:file|donne)z? moi|veux|voudrais|aimerais)(?= ${THE_PLAN}| a cheaper),
+  sign (?:me )?up,
+  (?:want|like|(?:get|give) me|(?:file|donne)z? moi|veux|voudrais|aimerais)(?= ${THE_PLAN}| a cheaper),
   (?:re)?passe[rz]?, change[rz], bascule[rz]?, retrograde[rz]?, monte[rz]?, (?:re)?descend*,
-  reven(?:ir|ez), reviens, evoluer, get me, (?:sur|de)classe[rz]?, choisir, choose, pick, pars(?= sur), prefer(?:e|erais)?, (?:be on|etre en)(?= ${THE_PLAN}), migrate, swap, revert, return, retourne[rz]?, ^(?:back|retour|passage), (?:re)?met(?:s|tre|tez), prends, prendre, choisis, opte[rz]?, migre[rz]?, make me,
-  ^${THE_PLAN}(?: plan)?(?= (?:please|svp|stp)$), souscri*`);
+  reven(?:ir|ez), reviens, evoluer, get me, (?:sur|de)classe[rz]?, choisir, choose, pick,
+  pars(?= sur), prefer(?:e|erais)?, (?:be on|etre en)(?= ${THE_PLAN}), migrate, swap, revert,
+  return, retourne[rz]?, ^(?:back|retour|passage), (?:re)?met(?:s|tre|tez), prends, prendre,
+  choisis, opte[rz]?, migre[rz]?, transfere[rz]?(?= mon compte| moi), make me,
+  ^${THE_PLAN}(?: plan)?(?= ${PLEASE}$), souscri*`);
 const TO_A_PLAN = anyOf(
-  `(?:to|on|for|pour|en|a|au|sur|vers|moi) ${THE_PLAN}(?! of), ^${THE_PLAN} (?:please|svp|stp)$`,
+  `(?:to|on|for|pour|en|a|au|sur|vers|moi) ${THE_PLAN}(?! of), ^${THE_PLAN}(?: plan)? ${PLEASE}$`,
 );
 
 export const changePlan: Errand = {

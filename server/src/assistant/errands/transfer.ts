@@ -26,7 +26,7 @@ const STANDING = anyOf(
 
 /** "For Friday's dinner", "le resto de samedi": the date that was read may be the reason's. */
 const DATED_REASON =
-  anyOf(`last _, _ dernier, _ s (?!il|te)[a-z]+, for _ (?!to|please|pls|thanks?)[a-z]+$,
+  anyOf(`last _, _ dernier, _ s [a-z]+, for _ (?!to|please|thanks?)[a-z]+$,
   (?:for|pour) (?:[a-z]+ ){1,3}(?:de|of) _`);
 
 const WHEN: Question = {
@@ -110,11 +110,11 @@ export const transfer: Errand = {
   verbs: SENDING,
   unless:
     anyOf(`(?:send|pay|give|transfer|wire|refund|reimburse|owe)s? (?:me|us),
-    to me, from (?!my|the|this|current|checking|savings|now|next|tomorrow|\\d|eur|[a-z]+day|${MONTH}\\b)[a-z]+, ask, charge, borrow, take, emprunte*, prends, request, receive, collect, cancel*, stop, skip, undo,
+    to me, from (?!my|the|this|current|checking|savings|now|next|tomorrow|\\d|eur|[a-z]+day|${MONTH}\\b)[a-z]+, ask, charge, borrow, take, emprunte*, prends, request(?! a (?:transfer|standing)), receive, collect, cancel*, stop, skip, undo,
     delete, remove, recall, reverse, failed, refused, declined, pending, status, receipt, show, find, list, check, yesterday(?! s),
     ago, (?:my|that|last) (?:transfer|standing order),
     (?:me|m|nous) (?:envo*|vire*|verse*|rembourse*|paie|paye*|doit|donne*|fait),
-    demande*, reclame*, recevoir, de la part, annul*, arret*, stopp*, supprim*, saute*, echoue,
+    demande*(?! un virement), reclame*, recevoir, de la part, annul*, arret*, stopp*, supprim*, saute*, echoue,
     refuse, justificatif, montre*, affiche*, (?:mon|dernier) virement`),
   isPlain: (_, { payee, amount }) =>
     payee !== undefined && (payee.sure || amount !== undefined),

@@ -1,5 +1,5 @@
 import { cardName } from '../../cards/list';
-import { onlyFillers, unexplained } from '../slots/fillers';
+import { onlyFillers, PLEASE, unexplained } from '../slots/fillers';
 import { anyOf, keysFound, matchesOf, sole, without } from '../text';
 import type { KnownCard, Question } from './errand';
 
@@ -18,18 +18,21 @@ const CARD_WORDS = anyOf(`${CARD}, debit, credit, bleue, galet`);
 const NOT_OURS =
   anyOf(`(?:(?<!let |it |that )s|his|her|their|sa|ses|leurs?|sim|gift|loyalty|travel|library) (?:(?:bank|debit|credit|virtual|physical) )?${CARD},
   ${CARD} (?:bancaire |bleue |physique |virtuelle )?(?:of|belonging to|de|du|d) (?!credit|debit|paiement|retrait|suite|nouveau|toute|urgence|facon|maniere|coup|mine)[a-z]+,
-  ${CARD} (?:at|chez|for|pour) (?!once|now|me|moi|good|safety|security|fraud|theft|vol|perte)[a-z]+(?: only| please| stp| svp)?$,
+  ${CARD} (?:at|chez|for|pour) (?!once|now|me|moi|good|safety|security|fraud|theft|vol|perte)[a-z]+(?: only| ${PLEASE})?$,
   carte (?:sim|vitale|navigo|cadeau|grise)`);
 const OURS = anyOf(
   `${CARD}, ${CARD_KINDS.virtual.source}, ${CARD_KINDS.physical.source}, accounts, everything, tout`,
 );
 const AROUND_A_CARD =
-  anyOf(`account, wallet, purse, bag, (?:lost|stole|found) it, it (?:[a-z]+ ){1,2}stolen, mugged, robbed, pickpocketed,
-  compte, portefeuille, sac, (?:^|l ai? |elle (?:[a-z]+ ){1,2})(?:perdue?|volee?|retrouvee?)`);
+  anyOf(`account, wallet, purse, bag, (?:lost|stole|found) it, it (?:[a-z]+ ){1,2}stolen,
+  mugged, robbed, pickpocketed, compte, portefeuille, sac,
+  (?:^|l ai? |elle (?:[a-z]+ ){1,2})(?:perdue?|volee?|retrouvee?)`);
 const QUALIFIER =
-  anyOf(`[a-z]+ly, both, all, any, old, other, main, own, lost, stolen, missing, blocked, frozen, locked, debit, credit, galet,
-  checking, current, damn, bloody, right, asap, fast, urgent, \\d{4}, ending, (?:immediat|temporair|provisoir|definitiv)ement,
-  tou(?:te)?s, temporaire, provisoire, immediat, ancienne, autre, foutue, putain, courant, maintenant, urgence, direct`);
+  anyOf(`[a-z]+ly, both, all, any, old, other, main, own, lost, stolen, missing, blocked,
+  frozen, locked, debit, credit, galet, checking, current, damn, bloody, right, asap, fast,
+  urgent, \\d{4}, ending, (?:immediat|temporair|provisoir|definitiv)ement, tou(?:te)?s,
+  temporaire, provisoire, immediat, ancienne, autre, foutue, putain, courant, maintenant, urgence,
+  direct`);
 const EVERY_PAYMENT = anyOf(
   `(?:all|any|tou(?:te)?s) (?:[a-z]+ ){0,2}?(?:payments|transactions|spending|activity|paiements|operations)`,
 );

@@ -89,6 +89,7 @@ function times(size: number): (all: string, ...parts: string[]) => string {
 export function inFigures(text: string, language: Language): string {
   const regular = text
     .replace(/\bthirtieth\b/g, '30 th')
+    .replace(/\ba grand\b(?= to| in| from|$)/g, '1000 eur')
     .replace(/\bvingts\b/g, 'vingt')
     .replace(/(?<=vingt|[ae]nte) et (un|onze)e?\b/g, ' $1')
     .replace(/\ba (fiver|tenner)\b/g, (_, note) =>

@@ -25,27 +25,34 @@ interface Mention {
 }
 
 export const SENDING =
-  anyOf(`send, transfer, wire, pay, give, move, shoot, ping, chuck, fire, lend,
-  flick, zap, slide, spot, drop(?! me), throw, venmo, paypal, lydia, wero, get(?= (?:eur )?[\\d.,]+ (?:eur )?(?:over |across )?to), (?<=\\d |eur )(?:parte|partent|(?:to )?go(?= to)), queue, square, whizz, beam, dispatch, hand(?! in), pass(?= [a-z]+ (?:eur )?\\d| \\d), donate, initiate, arrange,
-  lache[rz]?, depanne[rz]?, expedie[rz]?, bascule[rz]?(?= \\d), balance[rz], bung, sling, toss, credit, credite[rz]?, adresse[rz], avance[rz]?(?= \\d), offre(?= \\d),
-  renvoie, renvoye[rz], reverse[rz], transmet*, un versement, set up, met(?:s|tre|tez) en place, refile[rz]?, sent, paid, transferred, slip, forward, remit, settle, (?:mind|start) (?:sending|transferring|paying),
-  rend(?:s|re|ez), prete[rz]?, fai(?:s|re|tes) (?:partir|parvenir), vir, passe[rz]?(?= \\d), prevoi[rs], un paiement,
-  reimburse, repay, refund, schedule, standing order, (?:recurring|monthly|weekly|a) payment,
-  envoie?s?, envoye[rz]?, vire[srz]?, virement, transfere[srz]?, transfert,
-  paies?, paye[srz]?, verse[srz]?, regle[srz]?, rembourse[srz]?, file[rz]?,
-  donne[rz]?, programme[rz]?, planifie[rz]?, balance(?= \\d| lui| eur| a [a-z]+ \\d)`);
+  anyOf(`send, transfer, wire, pay, give, move, shoot, ping, chuck, fire, lend, flick, zap,
+  slide, spot, drop(?! me), throw, venmo, paypal, lydia, wero,
+  get(?= (?:eur )?[\\d.,]+ (?:eur )?(?:over |across )?to),
+  (?<=\\d |eur )(?:parte|partent|(?:to )?go(?= to)), queue, square, whizz, beam, dispatch,
+  hand(?! in), pass(?= [a-z]+ (?:eur )?\\d| \\d), donate, initiate, arrange, lache[rz]?,
+  depanne[rz]?, expedie[rz]?, bascule[rz]?(?= \\d), balance[rz], bung, sling, toss, credit,
+  credite[rz]?, adresse[rz], avance[rz]?(?= \\d), offre(?= \\d), renvoie, renvoye[rz],
+  reverse[rz], transmet*, un versement, set up, met(?:s|tre|tez) en place, refile[rz]?, sent,
+  paid, transferred, slip, forward, remit, settle, (?:mind|start) (?:sending|transferring|paying),
+  rend(?:s|re|ez), prete[rz]?, fai(?:s|re|tes) (?:partir|parvenir), vir, passe[rz]?(?= \\d),
+  prevoi[rs], un paiement, reimburse, repay, refund, schedule, standing order,
+  (?:recurring|monthly|weekly|a) payment, envoie?s?, envoye[rz]?, vire[srz]?, virement,
+  transfere[srz]?, transfert, paies?, paye[srz]?, verse[srz]?, regle[srz]?, rembourse[srz]?,
+  file[rz]?, donne[rz]?, programme[rz]?, planifie[rz]?, balance(?= \\d| lui| eur| a [a-z]+ \\d)`);
 
-const TITLE = anyOf(`mr, mrs, ms, miss, dr, m, mme, monsieur, madame, friend,
-  colleague, neighbou?r, flatmate, roommate, buddy, pal, partner, (?:girl|boy)friend, aunt, uncle, niece, nephew, cleaner, nanny, plumber,
-  collegue, voisine?, coloc, tante, oncle, neveu, nounou, plombier, cherie?, mate, sister, brother, son, daughter, wife, husband, cousine?, amie?, pote,
-  copine, copain, soeur, frere, fils, fille, femme, mari`);
+const TITLE =
+  anyOf(`mr, mrs, ms, miss, dr, m, mme, monsieur, madame, friend, colleague, neighbou?r,
+  flatmate, roommate, buddy, pal, partner, (?:girl|boy)friend, aunt, uncle, niece, nephew,
+  cleaner, nanny, plumber, collegue, voisine?, coloc, tante, oncle, neveu, nounou, plombier,
+  cherie?, mate, sister, brother, son, daughter, wife, husband, cousine?, amie?, pote, copine,
+  copain, soeur, frere, fils, fille, femme, mari`);
 const ADDRESSED =
   /\b(?:to|a|au|vers|(?<!du |depuis le )compte d[e]?|profit d[e]?|faveur d[e]?|benefice d[e]?|(?:attention|ordre|destination) d[e]?|favou?r of|up with|facture(?: d[e]?)?)$/;
 const POSSESSED = /\b(?:my|the|mon|ma|le|la|une?|au)$/;
 const BELONGING =
   /\b(?:of|from|de|d|du|depuis|his|their|sa|leur|to her)(?: my| the| mon| ma| la| le)?$/;
 const WITH_SOMEONE_ELSE =
-  /^(?:s (?!account|il |te )|in law|(?:and|et) (?!merci|thank|tell|say|let|dis|c est|that))/;
+  /^(?:s (?!account)|in law|(?:and|et) (?!merci|thank|tell|say|let|dis|c est|that))/;
 const EVERYDAY =
   /^(?:bill|will|mark|may|rose|grant|petit|grand|blanc|boulanger)$/;
 const PRONOUN = anyOf('her, him, them, lui, leur, la');
@@ -135,9 +142,11 @@ function standsAsPayee(
   const next = words[end] ?? TAKEN;
   const complete =
     (whole && end - start > 1) || saysNothing(next) || isBoundary(next);
+  // "Marie envoie 50" tells what Marie does.
   const isSender =
     start === 0 &&
-    SENDING.test(words[end] ?? '') &&
+    SENDING.test(next) &&
+    next.endsWith('e') &&
     !words.some(word => PRONOUN.test(word));
   return (
     introduced &&

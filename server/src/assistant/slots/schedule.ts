@@ -28,12 +28,15 @@ const OTHER_SPAN =
   week ?(?:day|end)s?, fortnight, quinzaines?, quarter, [a-z]+mestres?, years?, ans?, annees?`);
 const OTHER_RHYTHM =
   anyOf(`${EVERY} (?:other|second|third|few|couple of|\\d+(?: th)?) (?:${SPAN}|${WEEKDAY}|${OTHER_SPAN}),
-  (?:${EVERY}|per|par|once a|(?<=\\d |eur )a) (?:single )?${OTHER_SPAN}, ${EVERY} ${WEEKDAY} (?:and|et)(?: les)? ${WEEKDAY},
-  ${EVERY} (?:\\d+ (?:th )?(?:of )?)?${MONTH}, (?:first|last|th|premiers?|derniers?) ${WEEKDAY} (?:of|du|de) (?:[a-z]+ )?(?:month|mois),
-  (?:twice|(?:[2-9]|\\d\\d) (?:times|fois)) (?:a|per|par|${EVERY}) ${SPAN}, (?:une? )?(?:${SPAN}|${WEEKDAY}) sur \\d,
-  on week(?:day|end)s, (?:in|en) [2-9] (?:fois|parts|install?ments), daily, yearly, annual*, annuel*, quotidien*, quarterly, [a-z]+mestriel*, fortnightly, bi ?(?:weekly|monthly|mensuel*|hebdo*)`);
+  (?:${EVERY}|per|par|once a|(?<=\\d |eur )a) (?:single )?${OTHER_SPAN},
+  ${EVERY} ${WEEKDAY} (?:and|et)(?: les)? ${WEEKDAY}, ${EVERY} (?:\\d+ (?:th )?(?:of )?)?${MONTH},
+  (?:first|last|th|premiers?|derniers?) ${WEEKDAY} (?:of|du|de) (?:[a-z]+ )?(?:month|mois),
+  (?:twice|(?:[2-9]|\\d\\d) (?:times|fois)) (?:a|per|par|${EVERY}) ${SPAN},
+  (?:une? )?(?:${SPAN}|${WEEKDAY}) sur \\d, on week(?:day|end)s,
+  (?:in|en) [2-9] (?:fois|parts|install?ments), daily, yearly, annual*, annuel*, quotidien*,
+  quarterly, [a-z]+mestriel*, fortnightly, bi ?(?:weekly|monthly|mensuel*|hebdo*)`);
 const ENDING =
-  anyOf(`(?:until|till?|up to(?! \\d| eur)|through(?= ${MONTH})|(?<=${MONTH} )(?:to|a)(?= ${MONTH})|end(?:ing|s)|stopping|jusqu(?! a \\d| a eur)|except|sauf) .*,
+  anyOf(`(?:until|till?|up to(?! \\d| eur)|through(?= ${MONTH})|(?<=${MONTH} )(?:to|a)(?= ${MONTH})|end(?:ing|s)|stopping|jusqu(?! a \\d| a eur)|except|sauf|for the rest|pour le reste) .*,
   (?:for|over|during|pendant|durant|pour|sur) (?:the next |les )?(?:\\d+|a|one|une?) (?:prochaine?s )?(?:${SPAN}|years?|ans?|annees?),
   (?:[2-9]|\\d\\d) (?:times|fois|payments|instalments|mensualites)(?! a | per | par )`);
 
