@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import type { FastifyInstance, InjectOptions } from 'fastify';
-import { Agent, type Dispatcher } from 'undici';
+import { Agent, util, type Dispatcher } from 'undici';
 
 export interface Outgoing {
   method: string;
@@ -25,19 +25,29 @@ export function overHttp(
   commonHeaders: Record<string, string> = {},
 ): Transport {
   return ({ method, path, headers, body }) =>
-    connections
-      .request({
-        origin,
-        method: method as Dispatcher.HttpMethod,
-        path,
-        body: body as string,
-        headers: { ...commonHeaders, ...headers },
-      })
-      .then(async response => ({
-        status: response.statusCode,
-        headers: response.headers,
-        bytes: Buffer.from(await response.body.arrayBuffer()),
-      }));
+    new Promise((resolve, reject) => {
+      const chunks: Buffer[] = [];
+      let head: Omit<Incoming, 'bytes'>;
+      connections.dispatch(
+        {
+          origin,
+          method: method as Dispatcher.HttpMethod,
+          path,
+          body: body as string,
+          headers: { ...commonHeaders, ...headers },
+        },
+        {
+          onConnect() {},
+          onError: reject,
+          onHeaders(status, rawHeaders) {
+            head = { status, headers: util.parseHeaders(rawHeaders) };
+            return true;
+          },
+          onData: chunk => chunks.push(chunk) > 0,
+          onComplete: () => resolve({ ...head, bytes: Buffer.concat(chunks) }),
+        },
+      );
+    });
 }
 
 /** A label for a made-up visitor, from the range kept for documentation. */

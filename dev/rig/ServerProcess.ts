@@ -25,7 +25,9 @@ export class ServerProcess {
       env: { ...process.env, ...this.environment },
     });
     this.child = child;
-    this.exited = once(child, 'close');
+    const kill = (): boolean => child.kill('SIGKILL');
+    process.once('exit', kill);
+    this.exited = once(child, 'close').finally(() => process.off('exit', kill));
     for (const output of [child.stdout, child.stderr]) {
       output.on(
         'data',

@@ -4,11 +4,8 @@ import { digest } from '@galet/server/auth/secrets';
 import type { Bank, Tx } from '@galet/server/bank';
 import { insertRows } from '@galet/server/db/bulk';
 import { newId } from '@galet/server/db/ids';
-import {
-  inOrder,
-  transact,
-  type Statement,
-} from '@galet/server/db/transaction';
+import { inOrder, type Statement } from '@galet/server/db/statements';
+import { transact } from '@galet/server/db/transaction';
 import { openBooks } from '@galet/server/ledger/Books';
 import { newIban } from '@galet/server/ledger/ibans';
 import { newAccount } from '@galet/server/ledger/newAccount';
@@ -194,7 +191,7 @@ async function addBatch(
     books.book(`welcome:${id}`, books.current(id), 'fees', gift);
     moveWhatFits(books, id, savingsCents, `savings:${id}`, 'to_savings');
   }
-  await books.save();
+  books.save();
   return people;
 }
 

@@ -2,6 +2,7 @@ import type pg from 'pg';
 import type { BaseLogger } from 'pino';
 import type { Topic } from '@galet/contract/topics';
 import type { Classifier } from './assistant/classifier/classifier';
+import type { Statement } from './db/statements';
 import type { RateSource } from './exchange/rateSource';
 import type { Job } from './jobs/job';
 import type { JobQueue } from './jobs/JobQueue';
@@ -49,6 +50,10 @@ export interface Tx extends Reader {
   readonly clock: Clock;
   /** True in due work, where `now` may be long past. */
   readonly backdated: boolean;
+  /** A first try may assume that a key is new: if it is not, the transaction runs again. */
+  readonly firstTry: boolean;
+  /** Sends statements without waiting. Later ones see their effect, and a failure fails the transaction. */
+  write(...statements: Statement[]): void;
   /** Queues work that exists only if this transaction commits. */
   enqueue<Data extends object>(job: Job<Data>, data: Data): void;
   /** After commit, tells a user's open apps what changed. */

@@ -1,7 +1,9 @@
 import { CHORES, WORKERS } from './background';
 import type { Bank, Outside } from './bank';
 import { alone } from './db/alone';
+import { learnColumnTypes } from './db/bulk';
 import { migrate } from './db/migrate';
+import { sharedConnection } from './db/pipelining';
 import { createPool, queryBuilderOn } from './db/pool';
 import { enlistChores } from './due/chores';
 import { JobQueue } from './jobs/JobQueue';
@@ -25,7 +27,7 @@ export async function openBank(
     ...parts,
     log,
     pool,
-    db: queryBuilderOn(pool),
+    db: queryBuilderOn(sharedConnection(pool)),
     jobs: new JobQueue(databaseUrl, WORKERS, () => bank),
     live: new LiveBus(databaseUrl, pool),
     get now() {
@@ -37,6 +39,7 @@ export async function openBank(
       await pool.end();
     },
   };
+  await learnColumnTypes(bank.db);
   await enlistChores(bank, CHORES);
   // Two processes that create the same queues at once deadlock.
   await alone(pool, 'job queues', () => bank.jobs.start());

@@ -1,5 +1,5 @@
+import { Webhook } from 'standardwebhooks';
 import { expect, test } from 'vitest';
-import { createSigner } from '@galet/server/processor/signing';
 import { paymentEvent } from '../../dev/processor/scenarios';
 import { REQUEST_SECRET } from '../../dev/sandbox/standInParts';
 import { fakeBackend } from '../support/fakeBackend';
@@ -10,11 +10,18 @@ async function post(
   event: object,
   { secret = backend.bank.settings.processorEventSecret, headers = {} } = {},
 ) {
+  const now = new Date();
   const body = JSON.stringify(event);
   const response = await fetch(`${backend.url}/processor/events`, {
     method: 'POST',
     body,
-    headers: { ...createSigner(secret).headersFor('id', body), ...headers },
+    headers: {
+      'content-type': 'application/json',
+      'webhook-id': 'id',
+      'webhook-timestamp': String(Math.floor(now.getTime() / 1000)),
+      'webhook-signature': `v1,older ${new Webhook(secret).sign('id', now, body)}`,
+      ...headers,
+    },
   });
   return { status: response.status, ...((await response.json()) as object) };
 }
@@ -39,9 +46,9 @@ test('a malformed or badly signed event is refused with its cause, and the other
       code: 'malformed_event',
       message: expect.stringContaining('amount'),
     },
-    { status: 401, message: 'No matching signature found' },
-    { status: 401, message: 'Missing required headers' },
-    { status: 401, message: 'Message timestamp too old' },
+    { status: 401, message: 'No signature matches' },
+    { status: 401, message: 'A signature header is missing' },
+    { status: 401, message: 'The timestamp is too far from now' },
     { status: 200, approved: false, reason: 'unknown_card' },
     { status: 200, approved: true },
   ]);

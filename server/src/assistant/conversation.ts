@@ -3,7 +3,7 @@ import type { Language } from '@galet/contract/language';
 import { presentDetails } from '../auth/confirmation';
 import type { Reader, Tx } from '../bank';
 import { listCards } from '../cards/list';
-import { inOrder, takeTurns } from '../db/transaction';
+import { inOrder, takeTurns } from '../db/statements';
 import { currentAccount } from '../ledger/accounts';
 import { listPayees } from '../payees/payees';
 import { dayOf } from '../time/paris';

@@ -103,7 +103,7 @@ export async function withdrawClosing(
   customerId: string,
 ): Promise<void> {
   const { books, account } = await openCustomerBooks(tx, customerId);
-  await books.save(
+  books.save(
     tx.db
       .updateTable('accounts')
       .set({ status: 'open' })

@@ -35,7 +35,7 @@ async function stopEverything(books: Books, customerId: string): Promise<void> {
     await windUpSavings(books, savings);
   }
   collectOwedFee(books, account, `closing:${customerId}`);
-  await books.save(
+  books.save(
     tx.db
       .updateTable('accounts')
       .set({ status: 'closed', closedOn: dayOf(tx.now) })
@@ -91,7 +91,7 @@ async function sendWhatIsLeft(
     draftTransfer(account, payee, terms, tx.now),
     fullName(customer.identity),
   );
-  await books.save(...insertRows('transfers', [transfer]));
+  books.save(...insertRows('transfers', [transfer]));
   if (transfer.failure) {
     await tx.db
       .updateTable('closings')

@@ -2,7 +2,7 @@ import { sql, type Updateable } from 'kysely';
 import type { Identity, User } from '@galet/contract/api';
 import { passkeysOf } from '../auth/passkeys';
 import type { Reader, Tx } from '../bank';
-import { inOrder, takeTurns } from '../db/transaction';
+import { takeTurns } from '../db/statements';
 import { refusals } from '../http/Refusal';
 import { found } from '../http/refusals';
 import { formatPhone } from '../sms/phoneNumbers';
@@ -66,7 +66,7 @@ export async function requireFreePhone(
   phone: string,
   customerId: string,
 ): Promise<void> {
-  await inOrder(tx, [takeTurns(phone)]);
+  tx.write(takeTurns(phone));
   const holders = await tx.db
     .selectFrom('customers')
     .innerJoin('accounts', 'accounts.customerId', 'customers.id')

@@ -1,5 +1,5 @@
 import { sql, type Insertable, type RawBuilder, type Updateable } from 'kysely';
-import type { Tables } from './schema';
+import type { Db, Tables } from './schema';
 
 /** For `where(column, '=', anyOf(values))`: one statement text, however long the list. */
 export function anyOf<Value>(values: readonly Value[]): RawBuilder<Value> {
@@ -10,25 +10,47 @@ function snakeCase(name: string): string {
   return name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 }
 
-/** Rows travel as one JSON value, and the table's own definition types their columns. */
-function recordset(
-  table: string,
-  rows: readonly object[],
-): { columns: string[]; source: RawBuilder<unknown> } {
-  const fields = Object.keys(rows[0] ?? {}).map(
-    field => [field, snakeCase(field)] as const,
+const columnTypes = new Map<string, string>();
+
+/** Rows travel as one JSON value, which PostgreSQL can read only if told each column's type. */
+export async function learnColumnTypes(db: Db): Promise<void> {
+  const { rows } = await sql<{ name: string; type: string }>`
+    select table_name || '.' || column_name as name, udt_name as type
+    from information_schema.columns where table_schema = current_schema`.execute(
+    db,
   );
-  const records = rows.map(row => {
-    const record: Record<string, unknown> = {};
-    for (const [field, column] of fields) {
-      record[column] = (row as Record<string, unknown>)[field] ?? undefined;
-    }
-    return record;
-  });
-  return {
-    columns: fields.map(([, column]) => column),
-    source: sql`json_populate_recordset(null::${sql.raw(table)}, ${JSON.stringify(records)})`,
-  };
+  rows.forEach(({ name, type }) => columnTypes.set(name, type));
+}
+
+interface Shape {
+  insert: RawBuilder<unknown>;
+  update: RawBuilder<unknown>;
+  given: RawBuilder<unknown>;
+}
+
+const shapes = new Map<string, Shape>();
+
+function shapeOf(table: string, row: object): Shape {
+  const fields = Object.keys(row);
+  const key = `${table} ${fields}`;
+  let shape = shapes.get(key);
+  if (!shape) {
+    const name = snakeCase(table);
+    const changes = fields
+      .filter(field => field !== 'id')
+      .map(field => `${snakeCase(field)} = given."${field}"`);
+    shape = {
+      insert: sql.raw(
+        `insert into ${name} (${fields.map(snakeCase)}) select *`,
+      ),
+      update: sql.raw(`update ${name} stored set ${changes}`),
+      given: sql.raw(
+        `given(${fields.map(field => `"${field}" ${columnTypes.get(`${name}.${snakeCase(field)}`)}`)})`,
+      ),
+    };
+    shapes.set(key, shape);
+  }
+  return shape;
 }
 
 /** One statement for any number of rows with the same fields, and none for no rows. */
@@ -37,13 +59,12 @@ export function insertRows<Table extends keyof Tables>(
   rows: readonly Insertable<Tables[Table]>[],
   onConflict: RawBuilder<unknown> = sql``,
 ): RawBuilder<unknown>[] {
-  if (rows.length === 0) {
+  if (!rows[0]) {
     return [];
   }
-  const name = snakeCase(table);
-  const { columns, source } = recordset(name, rows);
+  const { insert, given } = shapeOf(table, rows[0]);
   return [
-    sql`${sql.raw(`insert into ${name} (${columns}) select ${columns}`)} from ${source} ${onConflict}`,
+    sql`${insert} from json_to_recordset(${JSON.stringify(rows)}) ${given} ${onConflict}`,
   ];
 }
 
@@ -51,16 +72,12 @@ export function updateRows<Table extends keyof Tables>(
   table: Table,
   rows: readonly (Updateable<Tables[Table]> & { id: string })[],
 ): RawBuilder<unknown>[] {
-  if (rows.length === 0) {
+  if (!rows[0]) {
     return [];
   }
-  const name = snakeCase(table);
-  const { columns, source } = recordset(name, rows);
-  const changes = columns
-    .filter(column => column !== 'id')
-    .map(column => `${column} = given.${column}`);
+  const { update, given } = shapeOf(table, rows[0]);
   return [
-    sql`${sql.raw(`update ${name} stored set ${changes}`)} from ${source} given
+    sql`${update} from json_to_recordset(${JSON.stringify(rows)}) ${given}
         where stored.id = given.id and stored.id = ${anyOf(rows.map(row => row.id))}`,
   ];
 }

@@ -5,9 +5,8 @@ import {
   type PostgresPoolClient,
 } from 'kysely';
 import pg from 'pg';
+import { GatheringSocket, type Connection } from './pipelining';
 import type { Db, Tables } from './schema';
-
-export type Connection = pg.Pool | pg.PoolClient;
 
 /**
  * Each statement is planned once per connection and reads through an index. Left to
@@ -20,6 +19,10 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 types.setTypeParser(pg.types.builtins.DATE, day => day);
+types.setTypeParser(
+  pg.types.builtins.TIMESTAMPTZ,
+  instant => new Date(instant),
+);
 
 export function createPool(connectionString: string, max: number): pg.Pool {
   const pool = new pg.Pool({
@@ -27,6 +30,7 @@ export function createPool(connectionString: string, max: number): pg.Pool {
     max,
     types,
     pipeline: true,
+    stream: () => new GatheringSocket(),
     keepAlive: true,
     options: PLANNER_OPTIONS,
     connectionTimeoutMillis: 10_000,

@@ -1,12 +1,11 @@
-import { sql, type Compilable, type RawBuilder } from 'kysely';
 import pg from 'pg';
 import type { Topic } from '@galet/contract/topics';
 import type { Bank, Tx } from '../bank';
 import type { QueuedJob } from '../jobs/job';
-import { camelCase, queryBuilderOn, send } from './pool';
+import { queryBuilderOn, send } from './pool';
 import type { Db } from './schema';
 
-const ATTEMPTS = 3;
+const ATTEMPTS = 4;
 const DEADLOCK = '40P01';
 const UNIQUE_VIOLATION = '23505';
 
@@ -31,6 +30,7 @@ function lostARace(error: unknown): boolean {
 async function attempt<Result>(
   bank: Bank,
   work: (tx: Tx) => Promise<Result>,
+  firstTry: boolean,
   at?: Date,
 ): Promise<Result> {
   const client = await bank.pool.connect();
@@ -39,21 +39,38 @@ async function attempt<Result>(
   const jobs: QueuedJob[] = [];
   const changes: [string, Topic[]][] = [];
   let broken = false;
+
+  // Answers come in order, so a failure here is known before any later statement's answer.
+  let earlyFailure: unknown;
+  const sendAhead = (
+    text: string,
+    values: readonly unknown[] = [],
+  ): Promise<unknown> =>
+    send(client, text, values).catch(error => (earlyFailure ??= error));
+
   try {
-    await client.query('begin');
+    void sendAhead('begin');
     const result = await work({
       db,
       client,
+      firstTry,
       now: at ?? bank.now,
       backdated: at !== undefined,
       clock: bank.clock,
       settings: bank.settings,
+      write: (...statements) =>
+        statements
+          .map(statement => statement.compile(db))
+          .forEach(query => sendAhead(query.sql, query.parameters)),
       enqueue: (job, data) =>
         jobs.push({ id: job.idOf?.(data), name: job.name, data }),
       announce: (audience, ...topics) => changes.push([audience, topics]),
     });
-    await bank.jobs.insert(client, jobs);
-    await client.query('commit');
+    await bank.jobs.insert(jobs, sendAhead);
+    await sendAhead('commit');
+    if (earlyFailure) {
+      throw earlyFailure;
+    }
     bank.jobs.wake(jobs);
     changes.forEach(([audience, topics]) =>
       bank.live.publish(audience, topics),
@@ -61,7 +78,7 @@ async function attempt<Result>(
     return result;
   } catch (error) {
     await client.query('rollback').catch(() => (broken = true));
-    throw error;
+    throw earlyFailure ?? error;
   } finally {
     client.release(broken);
   }
@@ -75,45 +92,11 @@ export async function transact<Result>(
 ): Promise<Result> {
   for (let attempts = 1; ; attempts++) {
     try {
-      return await attempt(bank, work, at);
+      return await attempt(bank, work, attempts === 1, at);
     } catch (error) {
       if (attempts === ATTEMPTS || !lostARace(error)) {
         throw error;
       }
     }
   }
-}
-
-export type Statement<Row = unknown> = Compilable<Row> | RawBuilder<Row>;
-
-export type RowsOf<Statements extends readonly Statement[]> = {
-  [Index in keyof Statements]: Statements[Index] extends RawBuilder<infer Row>
-    ? Row[]
-    : Statements[Index] extends Compilable<infer Row>
-      ? Row[]
-      : never;
-};
-
-/** Runs statements one after the other, in a single round trip. */
-export function inOrder<const Statements extends readonly Statement[]>(
-  tx: Tx,
-  statements: Statements,
-): Promise<RowsOf<Statements>> {
-  const queries = statements.map(statement => statement.compile(tx.db));
-  return Promise.all(
-    queries.map(async query => {
-      const { rows } = await send(tx.client, query.sql, query.parameters);
-      return (
-        await camelCase.transformResult({
-          result: { rows },
-          queryId: query.queryId,
-        })
-      ).rows;
-    }),
-  ) as Promise<RowsOf<Statements>>;
-}
-
-/** Makes transactions that name the same thing take turns. */
-export function takeTurns(name: string): Statement {
-  return sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`;
 }

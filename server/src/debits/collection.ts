@@ -185,6 +185,6 @@ export const collectDebits = dueWork('debits', 'runAt', async (tx, ids) => {
       alerts.push(returnAlert(debit, reason));
       return returnDebit(tx, debit, reason);
     });
-  await books.save(...updateRows('debits', endings));
+  books.save(...updateRows('debits', endings));
   await raiseAlerts(tx, ...alerts);
 });

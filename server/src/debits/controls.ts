@@ -2,7 +2,6 @@ import type { CreditorRule, Mandate } from '@galet/contract/api';
 import { TERMS } from '@galet/contract/terms';
 import type { Tx } from '../bank';
 import { updateRows } from '../db/bulk';
-import { inOrder } from '../db/transaction';
 import { refusals } from '../http/Refusal';
 import { found } from '../http/refusals';
 import { openBooks } from '../ledger/Books';
@@ -59,7 +58,7 @@ export async function refuseDebit(
     throw refuse('debit_not_upcoming');
   }
   const ending = returnDebit(tx, debit, 'refused');
-  await books.save(...updateRows('debits', [ending]));
+  books.save(...updateRows('debits', [ending]));
   tx.announce(customerId, 'debits', 'transfers', 'coach');
   return { ...debit, ...ending };
 }
@@ -89,7 +88,7 @@ export async function refundDebit(
     refundOfId: transactionId,
   });
   collectOwedFee(books, account, key);
-  await books.save(...updateRows('debits', [{ id, status: 'refunded' }]));
+  books.save(...updateRows('debits', [{ id, status: 'refunded' }]));
   tx.enqueue(SETTLE_DEBIT, { reference, outcome: 'refunded', reason: 'MD06' });
   tx.announce(customerId, 'debits');
   return { ...debit, status: 'refunded' };
@@ -105,9 +104,8 @@ export async function returnUpcomingDebits(
     .where('customerId', '=', customerId)
     .where('runAt', 'is not', null)
     .execute();
-  await inOrder(
-    tx,
-    updateRows(
+  tx.write(
+    ...updateRows(
       'debits',
       debits.map(debit => returnDebit(tx, debit, 'account_closed')),
     ),

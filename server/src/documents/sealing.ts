@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { anyOf } from '../db/bulk';
-import { inOrder } from '../db/transaction';
+import { inOrder } from '../db/statements';
 import { dueWork } from '../due/dueWork';
 import { lockAccounts } from '../ledger/accounts';
 import { firstDayOf, monthOf, shiftMonth } from '../time/days';

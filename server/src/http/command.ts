@@ -10,7 +10,7 @@ import { digest } from '../auth/secrets';
 import type { Bank, Tx } from '../bank';
 import { transact } from '../db/transaction';
 import { headerOf } from './headers';
-import { findAnswer, intentOf, storeAnswer } from './idempotency';
+import { findAnswer, intentOf, isAnswered, storeAnswer } from './idempotency';
 import { callOf, type Call, type Guard, type Route } from './route';
 
 type Eventually<Value> = Value | Promise<Value>;
@@ -72,12 +72,8 @@ export function command<
         ? undefined
         : intentOf(request, name, fingerprint, movesMoney);
 
-      const early =
-        intent &&
-        steps.prepare &&
-        (await transact(bank, tx => findAnswer(tx, intent)));
-      if (early) {
-        return early.answer;
+      if (intent && steps.prepare && (await isAnswered(bank, intent))) {
+        return (await transact(bank, tx => findAnswer(tx, intent)))?.answer;
       }
       const signature =
         passkey &&
@@ -117,7 +113,7 @@ export function command<
           }
           const answer = await steps.run(tx, call, checked);
           if (intent) {
-            await storeAnswer(tx, intent, answer);
+            storeAnswer(tx, intent, answer);
           }
           return { answer };
         },

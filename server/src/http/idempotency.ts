@@ -1,7 +1,8 @@
 import type { FastifyRequest } from 'fastify';
+import { sql, type RawBuilder } from 'kysely';
 import type { RouteName } from '@galet/contract/api';
-import type { Tx } from '../bank';
-import { inOrder, takeTurns } from '../db/transaction';
+import type { Reader, Tx } from '../bank';
+import { inOrder, takeTurns } from '../db/statements';
 import { LIMITS } from '../limits';
 import { headerOf } from './headers';
 import { refuseRequest } from './refusals';
@@ -36,21 +37,21 @@ export function intentOf(
     : undefined;
 }
 
+function storedUnder({ loginId, route, key }: Key): RawBuilder<Stored> {
+  return sql`select fingerprint, answer from idempotency_keys where login_id = ${loginId} and route = ${route} and key = ${key}`;
+}
+
 /** Waits for any request in flight with the same key, then reads what it left. */
-async function claim(
-  tx: Tx,
-  { loginId, route, key }: Key,
-): Promise<Stored | undefined> {
+async function claim(tx: Tx, key: Key): Promise<Stored | undefined> {
   const [, [stored]] = await inOrder(tx, [
-    takeTurns(`${loginId} ${route} ${key}`),
-    tx.db
-      .selectFrom('idempotencyKeys')
-      .select(['fingerprint', 'answer'])
-      .where('loginId', '=', loginId)
-      .where('route', '=', route)
-      .where('key', '=', key),
+    takeTurns(`${key.loginId} ${key.route} ${key.key}`),
+    storedUnder(key),
   ]);
   return stored;
+}
+
+export async function isAnswered({ db }: Reader, key: Key): Promise<boolean> {
+  return (await storedUnder(key).execute(db)).rows.length > 0;
 }
 
 export async function findAnswer(
@@ -64,22 +65,19 @@ export async function findAnswer(
   return stored && { answer: stored.answer ?? undefined };
 }
 
-export async function storeAnswer(
-  tx: Tx,
-  intent: Intent,
-  answer: unknown,
-): Promise<void> {
-  await tx.db
-    .insertInto('idempotencyKeys')
-    .values({ ...intent, answer: JSON.stringify(answer ?? null) })
-    .execute();
+export function storeAnswer(tx: Tx, intent: Intent, answer: unknown): void {
+  tx.write(
+    tx.db
+      .insertInto('idempotencyKeys')
+      .values({ ...intent, answer: JSON.stringify(answer ?? null) }),
+  );
 }
 
 /** Gives the key's answer or, if it has none, makes sure that it never will. */
 export async function settleKey(tx: Tx, key: Key): Promise<unknown> {
   const stored = await claim(tx, key);
   if (!stored) {
-    await storeAnswer(tx, { ...key, fingerprint: 'retired' }, null);
+    storeAnswer(tx, { ...key, fingerprint: 'retired' }, null);
   }
   return stored?.answer ?? null;
 }

@@ -33,6 +33,8 @@ export async function serveRoutes(
   await app.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,
+    syncThreshold: 32_768,
+    zlibOptions: { level: 2 },
   });
   await app.register(multipart);
   await app.register(rateLimit, { global: false });

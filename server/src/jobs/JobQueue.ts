@@ -1,7 +1,5 @@
-import type pg from 'pg';
 import PgBoss from 'pg-boss';
 import type { Bank } from '../bank';
-import { send } from '../db/pool';
 import type { QueuedJob, Worker } from './job';
 
 const POLL_MS = 2000;
@@ -72,11 +70,20 @@ export class JobQueue {
     await this.boss.stop({ graceful: false });
   }
 
-  async insert(client: pg.PoolClient, jobs: QueuedJob[]): Promise<void> {
+  /** Hands `write` the statement that queues these jobs. */
+  async insert(
+    jobs: QueuedJob[],
+    write: (text: string, values: unknown[]) => void,
+  ): Promise<void> {
+    const executeSql = async (
+      text: string,
+      values: unknown[],
+    ): Promise<{ rows: [] }> => {
+      write(text, values);
+      return { rows: [] };
+    };
     if (jobs.length > 0) {
-      await this.boss.insert(jobs, {
-        db: { executeSql: (text, values) => send(client, text, values) },
-      });
+      await this.boss.insert(jobs, { db: { executeSql } });
     }
   }
 

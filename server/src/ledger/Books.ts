@@ -1,7 +1,7 @@
 import type { Insertable } from 'kysely';
 import type { Tx } from '../bank';
 import { insertRows, updateRows } from '../db/bulk';
-import { inOrder, type Statement } from '../db/transaction';
+import { atOnce, inOrder, type Statement } from '../db/statements';
 import { refusals } from '../http/Refusal';
 import { found } from '../http/refusals';
 import { dayOf } from '../time/paris';
@@ -132,8 +132,8 @@ export class Books {
     return paid;
   }
 
-  /** Writes everything, with the caller's own statements, in one round trip. */
-  async save(...statements: Statement[]): Promise<void> {
+  /** Writes everything, then the caller's own statements. */
+  save(...statements: Statement[]): void {
     const { tx } = this;
     const balances = Array.from(this.changed, account => {
       const {
@@ -154,17 +154,16 @@ export class Books {
       }
       return { id, balanceCents, heldCents, owedCents, interestBasis };
     });
-    const writes = [
+    const { rows, digests } = this.journal.takeWrites(tx);
+    const ledger = [
       ...insertRows('entries', this.entries),
       ...insertRows('postings', this.postings),
       ...updateRows('accounts', balances),
-      ...this.journal.takeWrites(tx),
-      ...statements,
     ];
+    tx.write(...atOnce([...ledger, ...rows]), ...digests, ...statements);
     this.changed.clear();
     this.entries = [];
     this.postings = [];
-    await inOrder(tx, writes);
   }
 }
 

@@ -1,9 +1,9 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { isSpending } from '@galet/contract/categories';
 import type { Tx } from '../bank';
 import { insertRows, updateRows } from '../db/bulk';
 import { newId } from '../db/ids';
-import type { Statement } from '../db/transaction';
+import type { Statement } from '../db/statements';
 import { fold } from '../text/fold';
 import { monthOf } from '../time/days';
 import { dayOf } from '../time/paris';
@@ -111,7 +111,8 @@ export class Journal {
     }
   }
 
-  takeWrites(tx: Tx): Statement[] {
+  /** The digests read the rows, so they must follow them. */
+  takeWrites(tx: Tx): { rows: RawBuilder<unknown>[]; digests: Statement[] } {
     const rows = [...this.added, ...this.revised];
     followUp(tx, SPENDING_CHANGED, rows.filter(isSpendingDebit));
     followUp(
@@ -126,11 +127,13 @@ export class Journal {
     const pastMonths = new Set(
       totals.map(total => total.month).filter(month => month < thisMonth),
     );
-    const writes = [
-      ...insertRows('transactions', [...this.added]),
-      ...updateRows('transactions', [...this.revised]),
-      ...insertRows('monthTotals', totals, ADD_TO_TOTALS),
-      ...Array.from(pastMonths, month =>
+    const writes = {
+      rows: [
+        ...insertRows('transactions', [...this.added]),
+        ...updateRows('transactions', [...this.revised]),
+        ...insertRows('monthTotals', totals, ADD_TO_TOTALS),
+      ],
+      digests: Array.from(pastMonths, month =>
         writeDigests(
           totals
             .filter(total => total.month === month)
@@ -138,7 +141,7 @@ export class Journal {
           month,
         ),
       ),
-    ];
+    };
     this.added.clear();
     this.revised.clear();
     this.totals.clear();

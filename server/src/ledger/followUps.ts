@@ -1,5 +1,5 @@
 import type { Tx } from '../bank';
-import type { Statement } from '../db/transaction';
+import type { Statement } from '../db/statements';
 import type { Job } from '../jobs/job';
 
 /** Spending that is new or has changed, for the coach to weigh after the payment is answered. */

@@ -122,7 +122,7 @@ export const renewPlans = dueWork('plans', 'renewsAt', async (tx, ids) => {
     renewed.push({ id, pendingPlan: null, unpaidMonths, renewsAt });
     tx.announce(id, 'plan');
   }
-  await books.save(
+  books.save(
     ...insertRows('planBills', bills),
     ...updateRows('plans', renewed),
   );

@@ -1,3 +1,4 @@
+import { setImmediate as endOfTurn } from 'node:timers/promises';
 import { refuseRequest } from '../http/refusals';
 import { LIMITS } from '../limits';
 
@@ -35,8 +36,11 @@ export class GroupCommit<Item, Result> {
 
   private async drain(): Promise<void> {
     this.inFlight++;
+    // Requests that have already arrived are read first, so they join the batch.
+    await endOfTurn();
     while (this.queue.length > 0) {
       await this.run(this.queue.splice(0, MAX_BATCH));
+      await endOfTurn();
     }
     this.inFlight--;
   }

@@ -1,6 +1,6 @@
 import type { Bank, Tx } from '../bank';
 import { anyOf, insertRows } from '../db/bulk';
-import { inOrder, transact, wasRefusedByDatabase } from '../db/transaction';
+import { transact, wasRefusedByDatabase } from '../db/transaction';
 import type { ProcessorEvent, Verdict } from './events';
 import { GroupCommit } from './GroupCommit';
 
@@ -27,18 +27,20 @@ export function oneByOne<Event>(
   };
 }
 
-/** If another process applies an id meanwhile, the primary key refuses this transaction and its retry finds the answer. */
+/** For an id already applied, the primary key refuses the transaction and its retry finds the answer. */
 async function applyOnce(
   tx: Tx,
   events: ProcessorEvent[],
   handle: EventHandler<ProcessorEvent>,
 ): Promise<Verdict[]> {
   const fresh = new Map(events.toReversed().map(event => [event.id, event]));
-  const known = await tx.db
-    .selectFrom('processorEvents')
-    .selectAll()
-    .where('id', '=', anyOf([...fresh.keys()]))
-    .execute();
+  const known = tx.firstTry
+    ? []
+    : await tx.db
+        .selectFrom('processorEvents')
+        .selectAll()
+        .where('id', '=', anyOf([...fresh.keys()]))
+        .execute();
   known.forEach(({ id }) => fresh.delete(id));
 
   const toApply = events.filter(event => fresh.get(event.id) === event);
@@ -47,7 +49,7 @@ async function applyOnce(
     id,
     refusal: verdicts[index] ?? null,
   }));
-  await inOrder(tx, insertRows('processorEvents', applied));
+  tx.write(...insertRows('processorEvents', applied));
 
   const byId = new Map(
     [...known, ...applied].map(({ id, refusal }) => [id, refusal]),

@@ -41,7 +41,7 @@ export const runAutoSavings = dueWork('savings', 'autoAt', async (tx, ids) => {
     tx.announce(id, 'savings');
     return [{ id, autoAt: nextAutoSaving(autoDay, tx.now) }];
   });
-  await books.save(...updateRows('savings', next));
+  books.save(...updateRows('savings', next));
   await raiseAlerts(tx, ...alerts);
 });
 
@@ -89,7 +89,7 @@ export const payYearlyInterest = dueWork(
       };
       return cents > 0 ? [alert] : [];
     });
-    await books.save(
+    books.save(
       tx.db
         .updateTable('savings')
         .set({ interestAt: nextYearEnd(tx.now) })

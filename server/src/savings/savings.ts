@@ -93,7 +93,7 @@ export async function openSavings(
 ): Promise<SavingsAccount> {
   const { books, account } = await openCustomerBooks(tx, customerId);
   if (!books.openSavings(customerId)) {
-    await books.save(
+    books.save(
       tx.db
         .insertInto('accounts')
         .values(newAccount(tx, customerId, 'savings', account.planCode))
@@ -147,7 +147,7 @@ export async function moveSavings(
     `savings:${newId()}`,
     isIn ? 'to_savings' : 'from_savings',
   );
-  await books.save();
+  books.save();
   return savingsOf(tx, customerId);
 }
 
@@ -198,7 +198,7 @@ export async function windUpSavings(
     `savings:${cause}`,
     'from_savings',
   );
-  await books.save(
+  books.save(
     tx.db
       .updateTable('accounts')
       .set({ status: 'closed', closedOn: today })

@@ -82,5 +82,5 @@ export async function correctCategory(
           },
         ]
       : [];
-  await books.save(...updateRows('accounts', kept));
+  books.save(...updateRows('accounts', kept));
 }

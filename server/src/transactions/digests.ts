@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { anyOf } from '../db/bulk';
-import type { Statement } from '../db/transaction';
+import type { Statement } from '../db/statements';
 import { firstDayOf, shiftMonth } from '../time/days';
 import { instantOf } from '../time/paris';
 

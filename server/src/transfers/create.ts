@@ -149,11 +149,14 @@ export async function checkTransfer(
   request: NewTransfer,
 ): Promise<CheckedTransfer> {
   const { payeeId, amountCents, label } = request;
-  const books = await openBooks(tx, payerAndPayee(customerId, payeeId));
+  // The lock is sent first, so the two reads see what it waited for.
+  const [books, payee, { identity }] = await Promise.all([
+    openBooks(tx, payerAndPayee(customerId, payeeId)),
+    payeeOf(tx, customerId, payeeId),
+    requireNoHold(tx, customerId, 'emergency'),
+  ]);
   const account = books.current(customerId);
-  const payee = await payeeOf(tx, customerId, payeeId);
   requireNotClosed(account);
-  const { identity } = await requireNoHold(tx, customerId, 'emergency');
 
   const transfer = draftTransfer(
     account,
@@ -190,7 +193,7 @@ export async function createTransfer(
     isInstant && capLeftCents(payee, tx.now) !== null
       ? transfer.amountCents
       : 0;
-  await books.save(
+  books.save(
     ...insertRows('transfers', [created]),
     ...updateRows('payees', [
       {

@@ -30,6 +30,6 @@ export const applyCredits: EventHandler<EventOf<'credit'>> = async (
     collectOwedFee(books, account, key);
     return null;
   });
-  await books.save();
+  books.save();
   return verdicts;
 };

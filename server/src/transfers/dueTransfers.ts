@@ -46,7 +46,7 @@ export const runScheduledTransfers = dueWork(
       changed.push(isOrder ? pastNextRun(transfer, tx.now) : paid);
       runs.push(...(isOrder ? [paid] : []));
     }
-    await books.save(
+    books.save(
       ...updateRows('transfers', changed),
       ...insertRows('transfers', runs),
     );

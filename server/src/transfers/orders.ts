@@ -1,6 +1,5 @@
 import type { Reader, Tx } from '../bank';
 import { updateRows } from '../db/bulk';
-import { inOrder } from '../db/transaction';
 import { found } from '../http/refusals';
 import { openBooks } from '../ledger/Books';
 import { refuse } from './refusals';
@@ -59,7 +58,7 @@ async function reschedule(
     throw refuse('too_late_to_cancel');
   }
   const changed = change(transfer);
-  await books.save(...updateRows('transfers', [changed]));
+  books.save(...updateRows('transfers', [changed]));
   tx.announce(customerId, 'transfers', 'account', 'coach');
   return changed;
 }
@@ -97,9 +96,8 @@ export async function releaseHeldTransfers(
   customerId: string,
 ): Promise<void> {
   const held = (await scheduledTransfersOf(tx, customerId)).filter(isHeldBack);
-  await inOrder(
-    tx,
-    updateRows(
+  tx.write(
+    ...updateRows(
       'transfers',
       held.map(({ id }) => ({ id, runAt: tx.now })),
     ),

@@ -46,7 +46,7 @@ async function giveBack(books: Books, transfer: TransferRow): Promise<void> {
     refundOfId: debit.id,
   });
   collectOwedFee(books, account, key);
-  await books.save(
+  books.save(
     ...updateRows('transfers', [failed]),
     sql`update payees set cap_used_cents = greatest(cap_used_cents - ${amountCents}, 0)
         where id = ${payeeId} and ${transfer.mode === 'instant'} and capped_since <= ${transfer.createdAt}`,
@@ -68,7 +68,7 @@ async function settlePayout(
   if (outcome === 'rejected' && transfer.status !== 'failed') {
     await giveBack(books, transfer);
   } else if (transfer.status === 'sent') {
-    await books.save(
+    books.save(
       ...updateRows('transfers', [{ id, status: 'done', askAt: null }]),
     );
     if (books.current(customerId).status === 'closing') {

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { raiseAlerts, type NewAlert } from '../../alerts/raise';
 import type { Tx } from '../../bank';
 import { anyOf, insertRows, updateRows } from '../../db/bulk';
-import { inOrder } from '../../db/transaction';
+import { atOnce, inOrder } from '../../db/statements';
 import {
   lockAccounts,
   type Account,
@@ -49,10 +49,11 @@ export class Workbench {
     customers: Customers,
     paymentIds: string[],
   ): Promise<Workbench> {
-    const [accounts, cards, payments] = await inOrder(tx, [
+    const known = sql<Payment>`select * from card_payments where id = ${anyOf(paymentIds)}`;
+    const [accounts, cards, payments = []] = await inOrder(tx, [
       lockAccounts(customers),
       cardStates(customers, tx.now),
-      sql<Payment>`select * from card_payments where id = ${anyOf(paymentIds)}`,
+      ...(paymentIds.length > 0 ? [known] : []),
     ]);
     const rowIds = payments.flatMap(payment => payment.transactionId ?? []);
     const rows =
@@ -114,16 +115,18 @@ export class Workbench {
         return { id, paymentUsedCents, withdrawalUsedCents, usageAt };
       },
     );
-    await this.books.save(
-      ...insertRows(
-        'cardPayments',
-        started.map(({ payment }) => payment),
-      ),
-      ...updateRows(
-        'cardPayments',
-        stored.map(({ payment }) => payment),
-      ),
-      ...updateRows('cards', usage),
+    this.books.save(
+      ...atOnce([
+        ...insertRows(
+          'cardPayments',
+          started.map(({ payment }) => payment),
+        ),
+        ...updateRows(
+          'cardPayments',
+          stored.map(({ payment }) => payment),
+        ),
+        ...updateRows('cards', usage),
+      ]),
     );
     await raiseAlerts(tx, ...this.alerts);
   }

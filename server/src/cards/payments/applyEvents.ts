@@ -99,7 +99,9 @@ export const applyPaymentEvents: EventHandler<PaymentEvent> = async (
   const events = await Promise.all(
     given.map(event => withItsPurchase(tx, event)),
   );
-  const paymentIds = events.map(event => event.paymentId);
+  const paymentIds = events
+    .filter(event => !tx.firstTry || event.type !== 'card.authorization')
+    .map(event => event.paymentId);
   const bench = await Workbench.open(
     tx,
     sql`select customer_id from cards where token = ${anyOf(events.map(event => event.cardToken))}`,

@@ -1,0 +1,55 @@
+import { Socket } from 'node:net';
+import { setImmediate as endOfTurn } from 'node:timers/promises';
+import type pg from 'pg';
+
+const MOST_PER_LEASE = 16;
+
+export interface Connection {
+  query(config: pg.QueryConfig): Promise<pg.QueryResult>;
+}
+
+/** Statements sent one after another leave in one system call, which costs more than most of them do. */
+export class GatheringSocket extends Socket {
+  override uncork(): void {
+    process.nextTick(() => super.uncork());
+  }
+}
+
+interface Lease {
+  client: Promise<pg.PoolClient>;
+  users: number;
+  failed: boolean;
+}
+
+/** For statements outside transactions: those of one turn of the event loop share a connection and a round trip. */
+export function sharedConnection(pool: pg.Pool): Connection {
+  let gathering: Lease | undefined;
+
+  function newLease(): Lease {
+    const client = endOfTurn().then(() => {
+      gathering = undefined;
+      return pool.connect();
+    });
+    return { client, users: 0, failed: false };
+  }
+
+  return {
+    async query(config) {
+      const lease =
+        gathering && gathering.users < MOST_PER_LEASE ? gathering : newLease();
+      gathering = lease;
+      lease.users++;
+      const client = await lease.client;
+      try {
+        return await client.query(config);
+      } catch (error) {
+        lease.failed = true;
+        throw error;
+      } finally {
+        if (--lease.users === 0) {
+          client.release(lease.failed);
+        }
+      }
+    },
+  };
+}
