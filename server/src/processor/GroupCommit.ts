@@ -1,8 +1,8 @@
-import { setImmediate as endOfTurn } from 'node:timers/promises';
 import { refuseRequest } from '../http/refusals';
 import { LIMITS } from '../limits';
 
 const MAX_IN_FLIGHT = 2;
+const WORTH_OVERLAPPING = 20;
 const MAX_BATCH = 256;
 
 interface Waiting<Item, Result> {
@@ -15,6 +15,7 @@ interface Waiting<Item, Result> {
 export class GroupCommit<Item, Result> {
   private readonly queue: Waiting<Item, Result>[] = [];
   private inFlight = 0;
+  private scheduled?: NodeJS.Immediate;
 
   constructor(
     private readonly commit: (items: Item[]) => Promise<Result[]>,
@@ -28,21 +29,30 @@ export class GroupCommit<Item, Result> {
     }
     return new Promise((resolve, reject) => {
       this.queue.push({ item, resolve, reject });
-      if (this.inFlight < MAX_IN_FLIGHT) {
-        void this.drain();
-      }
+      this.schedule();
     });
   }
 
-  private async drain(): Promise<void> {
-    this.inFlight++;
-    // Requests that have already arrived are read first, so they join the batch.
-    await endOfTurn();
-    while (this.queue.length > 0) {
-      await this.run(this.queue.splice(0, MAX_BATCH));
-      await endOfTurn();
+  /** Requests that have already arrived are read first, so they join the batch. */
+  private schedule(): void {
+    this.scheduled ??= setImmediate(() => {
+      this.scheduled = undefined;
+      void this.startBatch();
+    });
+  }
+
+  /** A batch costs as much as six items, so a second one starts only when it is worth it. */
+  private async startBatch(): Promise<void> {
+    if (
+      this.inFlight === MAX_IN_FLIGHT ||
+      this.queue.length <= this.inFlight * WORTH_OVERLAPPING
+    ) {
+      return;
     }
+    this.inFlight++;
+    await this.run(this.queue.splice(0, MAX_BATCH));
     this.inFlight--;
+    this.schedule();
   }
 
   private async run(batch: Waiting<Item, Result>[]): Promise<void> {
