@@ -107,7 +107,7 @@ create table search_digests (
   search_text text not null,
   amounts bigint[] not null,
   primary key (account_id, month)
-);
+) with (toast_tuple_target = 8160);
 
 create table statements (
   account_id uuid not null references accounts,

@@ -4,19 +4,21 @@ import type {
   Forecast,
   SavingsAccount,
 } from '@galet/contract/api';
+import type { Category } from '@galet/contract/categories';
 import type { Language } from '@galet/contract/language';
 import type { Reader } from '../bank';
 import { upcomingDebitsOf } from '../debits/list';
 import { availableCents, currentAccount } from '../ledger/accounts';
-import type { TransactionRow } from '../ledger/tables';
 import { nextFeeOf } from '../plans/overview';
 import { findSavings } from '../savings/savings';
 import { addDays, dayInMonth, monthOf, shiftMonth } from '../time/days';
 import { dayOf, instantOf } from '../time/paris';
 import { nameOf } from '../transactions/present';
-import { TITLES } from '../transactions/titles';
+import { TITLES, type Title } from '../transactions/titles';
 import { scheduledTransfersOf } from '../transfers/orders';
 import { runsUntil } from '../transfers/schedule';
+import { EVERYDAY_DAYS } from './forecast/everyday';
+import { HABITS } from './forecast/evidence';
 import {
   forecastMonth,
   HISTORY_DAYS,
@@ -25,25 +27,43 @@ import {
 
 const HORIZON_DAYS = 45;
 
-type PastRow = Pick<
-  TransactionRow,
-  'day' | 'merchant' | 'title' | 'amountCents' | 'category' | 'kind'
-> & { planned: boolean };
+type PastRow = [
+  day: string,
+  merchant: string,
+  title: Title | null,
+  category: Category,
+  kind: PastMovement['kind'],
+  cents: number,
+  planned: boolean,
+];
 
+/** As one JSON value, which is read several times faster than as many rows. */
 async function historyOf(
   { db }: Reader,
   accountId: string,
   today: string,
   language: Language,
 ): Promise<PastMovement[]> {
-  const { rows } = await sql<PastRow>`
-    select day, merchant, title, category, kind, amount_cents + sign(amount_cents)::int * fee_cents as amount_cents,
-      case when kind = 'transfer_out' then (select order_id is not null from transfers where id = source_id)
-           else coalesce(title in ('auto_saving', 'plan_fee'), false) end as planned
-    from transactions
-    where account_id = ${accountId} and occurred_at >= ${instantOf(addDays(today, -HISTORY_DAYS))} and status <> 'failed'
-    order by occurred_at`.execute(db);
-  return rows.map(row => ({ ...row, name: nameOf(row, language) }));
+  const { rows } = await sql<{ history: PastRow[] | null }>`
+    select json_agg(movement) as history from (
+      select json_build_array(day, merchant, title, category, kind, amount_cents + sign(amount_cents)::int * fee_cents,
+        case when kind = 'transfer_out' then (select order_id is not null from transfers where id = source_id)
+             else coalesce(title in ('auto_saving', 'plan_fee'), false) end) as movement
+      from transactions
+      where account_id = ${accountId} and occurred_at >= ${instantOf(addDays(today, -HISTORY_DAYS))} and status <> 'failed'
+        and (day >= ${addDays(today, -EVERYDAY_DAYS)} or category <> all(${HABITS}))
+      order by occurred_at
+    ) past`.execute(db);
+  return (rows[0]?.history ?? []).map(
+    ([day, merchant, title, category, kind, amountCents, planned]) => ({
+      day,
+      name: nameOf({ merchant, title }, language),
+      category,
+      kind,
+      amountCents,
+      planned,
+    }),
+  );
 }
 
 function monthly(

@@ -16,13 +16,16 @@ import { presentTransaction } from './present';
 function matching(
   typed: string,
   language: Language,
-  amounts: RawBuilder<unknown>,
+  isAnAmount: RawBuilder<unknown>,
 ): RawBuilder<boolean> {
   const patterns = fold(typed)
     .split(' ')
     .map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
   const amount = parseAmount(typed.replace(/^[-+−]/, ''), language);
-  return sql`(search_text like all(${patterns}) or ${amount.ok ? amount.minorUnits : null}::bigint = any(${amounts}))`;
+  const hasWords = sql<boolean>`search_text like all(${patterns})`;
+  return amount.ok
+    ? sql`(${hasWords} or ${amount.minorUnits}::bigint ${isAnAmount})`
+    : hasWords;
 }
 
 /** The stretches of time that can hold a match, newest first. Only they are read. */
@@ -42,7 +45,7 @@ function stretches(
     return sql`
       select ${startsAt}, 'infinity' as ends_at from cast(${monthOf(account.unsealedFrom)} as text) as month
       union all
-      ${bounds} from search_digests where account_id = ${account.id} and ${matching(q, language, sql`amounts`)}
+      ${bounds} from search_digests where account_id = ${account.id} and ${matching(q, language, sql`= any(amounts)`)}
       order by starts_at desc`;
   }
   return category
@@ -69,7 +72,7 @@ export async function searchTransactions(
       ? sql`occurred_at <= least(ends_at - interval '1 microsecond', ${cursorAt}) and (occurred_at < ${cursorAt} or id < ${cursor})`
       : sql`occurred_at < ends_at`,
     ...(category ? [sql`category = ${category}`] : []),
-    ...(q ? [matching(q, language, ROW_AMOUNTS)] : []),
+    ...(q ? [matching(q, language, sql`in (${ROW_AMOUNTS})`)] : []),
   ];
   const { rows } = await sql<TransactionRow>`
     select page.* from (${stretches(account, filter, language)}) stretch, lateral (

@@ -2,13 +2,14 @@ import type { ExpectedMovement, Forecast, Outlook } from '@galet/contract/api';
 import { sum } from 'simple-statistics';
 import { addDays, daysBetween, lastDayOf, monthOf } from '../../time/days';
 import { commitmentsOf, subscriptionsOf, type Commitment } from './commitments';
-import { everydaySpending } from './everyday';
+import { EVERYDAY_DAYS, everydaySpending } from './everyday';
+import { HABITS } from './evidence';
 import type { Movement, PastMovement } from './movements';
 import { findSeries } from './series';
 
 export type { PastMovement };
 
-/** Long enough to see a yearly payment twice. */
+/** Long enough to see a yearly payment twice. Habits are read for `EVERYDAY_DAYS` only. */
 export const HISTORY_DAYS = 400;
 
 const LINE_DAYS = 30;
@@ -29,7 +30,10 @@ interface ForecastInput {
 
 export function forecastMonth(input: ForecastInput): Forecast {
   const { today, openedOn, known } = input;
-  const history = withAges(input.history, today);
+  const history = withAges(input.history, today).filter(
+    ({ category, daysAgo }) =>
+      daysAgo <= EVERYDAY_DAYS || !HABITS.includes(category),
+  );
   const series = findSeries(history);
   const lineEnd = addDays(today, LINE_DAYS);
   const commitments = commitmentsOf(series, known, today, lineEnd);
@@ -67,7 +71,8 @@ function withAges(history: PastMovement[], today: string): Movement[] {
         day = movement.day;
         daysAgo = daysBetween(day, today);
       }
-      return { daysAgo, ...movement };
+      const { name, amountCents, category, kind, planned } = movement;
+      return { day, daysAgo, name, amountCents, category, kind, planned };
     });
 }
 
