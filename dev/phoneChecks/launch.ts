@@ -2,7 +2,7 @@ import { ok } from 'node:assert';
 import { readFile } from 'node:fs/promises';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { createContext, runInContext } from 'node:vm';
-import words from '../../src/i18n/locales/en/core.json';
+import words from '../../src/i18n/locales/en.json';
 import { createMockPhone } from './mockPhone';
 import type { Release } from './release';
 

@@ -1,16 +1,7 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import enChat from './locales/en/chat.json';
-import enCore from './locales/en/core.json';
-import enPayments from './locales/en/payments.json';
-import enProducts from './locales/en/products.json';
-import frChat from './locales/fr/chat.json';
-import frCore from './locales/fr/core.json';
-import frPayments from './locales/fr/payments.json';
-import frProducts from './locales/fr/products.json';
-
-const en = { ...enCore, ...enPayments, ...enProducts, ...enChat };
-const fr: typeof en = { ...frCore, ...frPayments, ...frProducts, ...frChat };
+import en from './locales/en.json';
+import fr from './locales/fr.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

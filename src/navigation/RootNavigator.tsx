@@ -8,21 +8,10 @@ import { useSession } from '../hooks/useSession';
 import { layout } from '../theme/layout';
 import { colors } from '../theme/tokens';
 import { isTab } from './links';
-import { chatScreens } from './screens/chat';
-import { coreScreens, welcomeScreens } from './screens/core';
-import { paymentsScreens, recoveryScreens } from './screens/payments';
-import { productsScreens } from './screens/products';
+import { SIGNED_IN, SIGNED_OUT } from './screens';
 import type { ScreenName, StackParams } from './types';
 
 const Stack = createStackNavigator<StackParams>();
-
-const SIGNED_OUT = { ...welcomeScreens, ...recoveryScreens };
-const SIGNED_IN = {
-  ...coreScreens,
-  ...paymentsScreens,
-  ...productsScreens,
-  ...chatScreens,
-};
 
 const THEME = {
   ...DefaultTheme,

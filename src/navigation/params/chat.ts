@@ -1,4 +1,0 @@
-export type ChatParams = {
-  Assistant: undefined;
-  Support: { transactionId?: string } | undefined;
-};
