@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useReconnection } from '../src/hooks/useReconnection';
-import { useSession } from '../src/hooks/useSession';
+import { useReconnection } from '../src/hooks/data/useReconnection';
+import { useSession } from '../src/hooks/session/useSession';
 import { useAddress } from './hooks/useAddress';
 import { InvitationPage } from './pages/InvitationPage';
 import { SignInPage } from './pages/SignInPage';

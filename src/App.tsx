@@ -6,11 +6,11 @@ import type { ApiClient } from './api/ApiClient';
 import { Surface } from './components/common/Surface';
 import type { Device } from './device/Device';
 import { DeviceContext } from './device/DeviceContext';
-import { useIdleExpiry } from './hooks/useIdleExpiry';
-import { useLiveUpdates } from './hooks/useLiveUpdates';
-import { useReconnection } from './hooks/useReconnection';
-import { useSession } from './hooks/useSession';
-import { useStartup } from './hooks/useStartup';
+import { useLiveUpdates } from './hooks/data/useLiveUpdates';
+import { useReconnection } from './hooks/data/useReconnection';
+import { useIdleExpiry } from './hooks/session/useIdleExpiry';
+import { useSession } from './hooks/session/useSession';
+import { useStartup } from './hooks/session/useStartup';
 import { RootNavigator } from './navigation/RootNavigator';
 
 interface Props {

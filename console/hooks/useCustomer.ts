@@ -1,6 +1,6 @@
 import type { CustomerFile } from '@galet/contract/api';
-import { useCommand, type Command } from '../../src/hooks/useCommand';
-import { useRemote, type Remote } from '../../src/hooks/useRemote';
+import { useCommand, type Command } from '../../src/hooks/data/useCommand';
+import { useRemote, type Remote } from '../../src/hooks/data/useRemote';
 import { blockCard, getCustomer } from '../services/desk';
 import { useWords } from './useWords';
 

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useActivity } from '../../src/hooks/useActivity';
+import { useActivity } from '../../src/hooks/session/useActivity';
 
 /** At a desk, keys and the wheel keep the session alive as touches do on a phone. */
 export function useDeskActivity(): void {

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useLanguage } from '../../src/hooks/useLanguage';
+import { useLanguage } from '../../src/hooks/common/useLanguage';
 
 export function useDocumentTitle(title: string): void {
   const [language] = useLanguage();

@@ -1,11 +1,11 @@
 import { useEffect, useState, useTransition } from 'react';
 import type { StaffMember } from '@galet/contract/api';
 import { isRefusedWith } from '../../src/api/ApiClient';
-import { useCommand } from '../../src/hooks/useCommand';
-import { usePasskeys } from '../../src/hooks/usePasskeys';
-import { useRemote, type Remote } from '../../src/hooks/useRemote';
-import { useAppDispatch } from '../../src/hooks/useStore';
-import { useToken } from '../../src/hooks/useToken';
+import { useCommand } from '../../src/hooks/data/useCommand';
+import { useRemote, type Remote } from '../../src/hooks/data/useRemote';
+import { useAppDispatch } from '../../src/hooks/data/useStore';
+import { usePasskeys } from '../../src/hooks/session/usePasskeys';
+import { useToken } from '../../src/hooks/session/useToken';
 import { saveFirstPasskey } from '../../src/services/application';
 import { getInvitee, startStaffPasskey } from '../services/staff';
 import { beginStaffSession } from '../store/session';

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useAppDispatch } from '../../src/hooks/useStore';
+import { useAppDispatch } from '../../src/hooks/data/useStore';
 import { getPhoto } from '../services/reviews';
 
 interface LoadedPhoto {

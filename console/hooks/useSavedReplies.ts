@@ -1,10 +1,13 @@
 import { object } from 'yup';
 import type { List, SavedReply } from '@galet/contract/api';
 import { TERMS } from '@galet/contract/terms';
-import { useAppForm } from '../../src/hooks/useAppForm';
-import { useCommand, type Command } from '../../src/hooks/useCommand';
-import { useRemote, type Remote } from '../../src/hooks/useRemote';
-import { useSubmission, type Submission } from '../../src/hooks/useSubmission';
+import { useCommand, type Command } from '../../src/hooks/data/useCommand';
+import { useRemote, type Remote } from '../../src/hooks/data/useRemote';
+import { useAppForm } from '../../src/hooks/form/useAppForm';
+import {
+  useSubmission,
+  type Submission,
+} from '../../src/hooks/form/useSubmission';
 import { requiredText } from '../../src/utils/validation';
 import {
   addSavedReply,

@@ -1,5 +1,5 @@
 import type { StaffRole } from '@galet/contract/api';
-import { useRemote } from '../../src/hooks/useRemote';
+import { useRemote } from '../../src/hooks/data/useRemote';
 import { listThreads } from '../services/desk';
 import { listReviews } from '../services/reviews';
 import { useAddress } from './useAddress';

@@ -9,15 +9,18 @@ import type {
   StaffMember,
 } from '@galet/contract/api';
 import { TERMS } from '@galet/contract/terms';
-import { useAppForm } from '../../src/hooks/useAppForm';
-import { useCommand, type Command } from '../../src/hooks/useCommand';
+import { useCommand, type Command } from '../../src/hooks/data/useCommand';
 import {
   useRemote,
   useRemotePages,
   type Remote,
   type RemotePages,
-} from '../../src/hooks/useRemote';
-import { useSubmission, type Submission } from '../../src/hooks/useSubmission';
+} from '../../src/hooks/data/useRemote';
+import { useAppForm } from '../../src/hooks/form/useAppForm';
+import {
+  useSubmission,
+  type Submission,
+} from '../../src/hooks/form/useSubmission';
 import { requiredText } from '../../src/utils/validation';
 import {
   getMe,

@@ -1,5 +1,5 @@
-import { useSignIn, type SignIn } from '../../src/hooks/useSignIn';
-import { useAppDispatch } from '../../src/hooks/useStore';
+import { useAppDispatch } from '../../src/hooks/data/useStore';
+import { useSignIn, type SignIn } from '../../src/hooks/session/useSignIn';
 import { toast } from '../../src/utils/toast';
 import { beginStaffSession } from '../store/session';
 import { useWords } from './useWords';

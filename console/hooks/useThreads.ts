@@ -7,8 +7,8 @@ import type {
   ThreadSummary,
 } from '@galet/contract/api';
 import { useOutbox, type Outbox } from '../../src/hooks/chat/useOutbox';
-import { useCommand, type Command } from '../../src/hooks/useCommand';
-import { useRemote, type Remote } from '../../src/hooks/useRemote';
+import { useCommand, type Command } from '../../src/hooks/data/useCommand';
+import { useRemote, type Remote } from '../../src/hooks/data/useRemote';
 import {
   claimThread,
   closeThread,

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useAppDispatch } from '../../src/hooks/useStore';
+import { useAppDispatch } from '../../src/hooks/data/useStore';
 import { bankApi } from '../../src/services/bankApi';
 
 const MINUTE_MS = 60_000;

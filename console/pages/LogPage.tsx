@@ -2,7 +2,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 import { Button } from '../../src/components/common/Button';
 import { RemoteView } from '../../src/components/common/RemoteView';
-import { useFormat } from '../../src/hooks/useFormat';
+import { useFormat } from '../../src/hooks/common/useFormat';
 import { RefreshButton } from '../components/common/RefreshButton';
 import { Table } from '../components/common/Table';
 import { Blank } from '../components/frame/Blank';

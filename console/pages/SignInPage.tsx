@@ -5,7 +5,7 @@ import { Button } from '../../src/components/common/Button';
 import { HeroCard } from '../../src/components/common/HeroCard';
 import { Column } from '../../src/components/common/Layout';
 import { Notice } from '../../src/components/common/Notice';
-import { useSession } from '../../src/hooks/useSession';
+import { useSession } from '../../src/hooks/session/useSession';
 import { Doorway } from '../components/frame/Doorway';
 import { useDocumentTitle } from '../hooks/useDocumentTitle';
 import { useStaffSignIn } from '../hooks/useStaffSignIn';

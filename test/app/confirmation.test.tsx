@@ -9,7 +9,7 @@ import {
   ReviewSummary,
 } from '../../src/components/common/ReviewSummary';
 import { Surface } from '../../src/components/common/Surface';
-import { useCommand } from '../../src/hooks/useCommand';
+import { useCommand } from '../../src/hooks/data/useCommand';
 import { defineMutation } from '../../src/services/define';
 import { createStore } from '../../src/store/createStore';
 import { refusal } from './support/scriptedApi';

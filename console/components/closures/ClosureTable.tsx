@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Closure } from '@galet/contract/api';
 import { CommandButton } from '../../../src/components/common/CommandButton';
-import { useFormat } from '../../../src/hooks/useFormat';
+import { useFormat } from '../../../src/hooks/common/useFormat';
 import { useClosureRemoval } from '../../hooks/useClosures';
 import { useWords } from '../../hooks/useWords';
 import { Table } from '../common/Table';

@@ -2,12 +2,12 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactNode } from 'react';
 import type { Card } from '@galet/contract/api';
 import { RowGroup } from '../../../src/components/common/Card';
+import { GuardedButton } from '../../../src/components/common/GuardedButton';
 import { ListRow } from '../../../src/components/common/ListRow';
 import { Section } from '../../../src/components/common/Section';
 import type { Tone } from '../../../src/theme/tokens';
 import { useCardBlock } from '../../hooks/useCustomer';
 import { useWords } from '../../hooks/useWords';
-import { GuardedButton } from '../common/GuardedButton';
 
 interface Props {
   cards: readonly Card[];

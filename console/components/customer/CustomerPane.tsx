@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { RemoteView } from '../../../src/components/common/RemoteView';
 import { Segmented } from '../../../src/components/common/Segmented';
-import { useLastUpdated } from '../../../src/hooks/useLastUpdated';
+import { useLastUpdated } from '../../../src/hooks/data/useLastUpdated';
 import { useCustomer } from '../../hooks/useCustomer';
 import { useWords } from '../../hooks/useWords';
 import { RefreshButton } from '../common/RefreshButton';

@@ -6,7 +6,7 @@ import { DetailRows } from '../../../src/components/common/DetailRows';
 import { Money } from '../../../src/components/common/Money';
 import { Notice } from '../../../src/components/common/Notice';
 import { Section } from '../../../src/components/common/Section';
-import { useFormat } from '../../../src/hooks/useFormat';
+import { useFormat } from '../../../src/hooks/common/useFormat';
 import { parisDayOf } from '../../../src/utils/chat';
 import { useWords } from '../../hooks/useWords';
 

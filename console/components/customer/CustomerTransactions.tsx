@@ -8,7 +8,7 @@ import { Column } from '../../../src/components/common/Layout';
 import { ListRow } from '../../../src/components/common/ListRow';
 import { Money } from '../../../src/components/common/Money';
 import { Notice } from '../../../src/components/common/Notice';
-import { useFormat } from '../../../src/hooks/useFormat';
+import { useFormat } from '../../../src/hooks/common/useFormat';
 import { spacing } from '../../../src/theme/tokens';
 import { totalCentsOf } from '../../../src/utils/transactions';
 import { useWords } from '../../hooks/useWords';

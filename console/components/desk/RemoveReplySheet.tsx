@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { SavedReply } from '@galet/contract/api';
 import { ConfirmSheet } from '../../../src/components/common/ConfirmSheet';
-import { whenDone } from '../../../src/hooks/useCommand';
+import { whenDone } from '../../../src/hooks/data/useCommand';
 import { useReplyRemoval } from '../../hooks/useSavedReplies';
 import { useWords } from '../../hooks/useWords';
 

@@ -5,8 +5,8 @@ import type { ThreadSummary } from '@galet/contract/api';
 import { CommandButton } from '../../../src/components/common/CommandButton';
 import { FreshnessBanner } from '../../../src/components/common/FreshnessBanner';
 import { RemoteStandIn } from '../../../src/components/common/RemoteView';
-import { whenDone } from '../../../src/hooks/useCommand';
-import { useSession } from '../../../src/hooks/useSession';
+import { whenDone } from '../../../src/hooks/data/useCommand';
+import { useSession } from '../../../src/hooks/session/useSession';
 import {
   useClaim,
   useClosing,

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { FreshnessBanner } from '../../../src/components/common/FreshnessBanner';
+import { LanguagePill } from '../../../src/components/common/LanguagePill';
 import { Column, Row } from '../../../src/components/common/Layout';
-import { LanguagePill } from '../../../src/components/welcome/LanguagePill';
 import { colors, spacing } from '../../../src/theme/tokens';
 import { Brand } from './Brand';
 

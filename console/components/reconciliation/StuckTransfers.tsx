@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { Reconciliation } from '@galet/contract/api';
 import { Money } from '../../../src/components/common/Money';
 import { Notice } from '../../../src/components/common/Notice';
-import { useFormat } from '../../../src/hooks/useFormat';
+import { useFormat } from '../../../src/hooks/common/useFormat';
 import { useWords } from '../../hooks/useWords';
 import { Table } from '../common/Table';
 

@@ -3,8 +3,8 @@ import type { Review } from '@galet/contract/api';
 import { PLAN_NAMES } from '@galet/contract/plans';
 import { DetailRows } from '../../../src/components/common/DetailRows';
 import { Column, Row } from '../../../src/components/common/Layout';
-import { useCountries } from '../../../src/hooks/useCountries';
-import { useFormat } from '../../../src/hooks/useFormat';
+import { useFormat } from '../../../src/hooks/common/useFormat';
+import { useCountries } from '../../../src/hooks/form/useCountries';
 import { useWords } from '../../hooks/useWords';
 
 /** What the person typed, to hold against their ID. */

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { ReviewSummary } from '@galet/contract/api';
 import { RemoteView } from '../../../src/components/common/RemoteView';
-import { useFormat } from '../../../src/hooks/useFormat';
+import { useFormat } from '../../../src/hooks/common/useFormat';
 import { useIdentityReview } from '../../hooks/useReviews';
 import { useWords } from '../../hooks/useWords';
 import { Pane } from '../frame/Pane';

@@ -4,10 +4,10 @@ import { useState, type ReactNode } from 'react';
 import type { Decision, RetakeReason, Review } from '@galet/contract/api';
 import type { ButtonProps } from '../../../src/components/common/Button';
 import { ChoiceList } from '../../../src/components/common/ChoiceList';
+import { GuardedButton } from '../../../src/components/common/GuardedButton';
 import { Row } from '../../../src/components/common/Layout';
 import { useDecision } from '../../hooks/useReviews';
 import { useWords } from '../../hooks/useWords';
-import { GuardedButton } from '../common/GuardedButton';
 
 interface Props {
   review: Review;

@@ -8,7 +8,7 @@ import { Input } from '../../../src/components/common/Input';
 import { Notice } from '../../../src/components/common/Notice';
 import { SegmentedField } from '../../../src/components/form/SegmentedField';
 import { TextField } from '../../../src/components/form/TextField';
-import { useFormat } from '../../../src/hooks/useFormat';
+import { useFormat } from '../../../src/hooks/common/useFormat';
 import { copyText } from '../../../src/utils/clipboard';
 import { useInviting } from '../../hooks/useStaff';
 import { useWords } from '../../hooks/useWords';

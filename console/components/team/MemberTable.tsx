@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import type { StaffMember } from '@galet/contract/api';
+import { GuardedButton } from '../../../src/components/common/GuardedButton';
 import { Pill } from '../../../src/components/common/Pill';
-import { useSession } from '../../../src/hooks/useSession';
+import { useSession } from '../../../src/hooks/session/useSession';
 import { useMemberRemoval } from '../../hooks/useStaff';
 import { useWords } from '../../hooks/useWords';
-import { GuardedButton } from '../common/GuardedButton';
 import { Table } from '../common/Table';
 
 function RemoveButton({ id, name }: StaffMember): ReactNode {

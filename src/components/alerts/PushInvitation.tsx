@@ -1,7 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PushConsent } from '../../hooks/usePush';
+import type { PushConsent } from '../../hooks/alerts/usePush';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 

@@ -2,7 +2,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AssistantMessage } from '@galet/contract/api';
-import { useOpenLink } from '../../hooks/useOpenLink';
+import { useOpenLink } from '../../hooks/navigation/useOpenLink';
 import { Bubble } from '../chat/Bubble';
 import { Button } from '../common/Button';
 import { ProposalCard } from './ProposalCard';

@@ -3,7 +3,7 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDictation } from '../../hooks/chat/useDictation';
+import { useDictation } from '../../hooks/assistant/useDictation';
 import type { Outbox } from '../../hooks/chat/useOutbox';
 import { colors, sizes } from '../../theme/tokens';
 import type { Written } from '../../utils/chat';

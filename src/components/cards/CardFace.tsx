@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Card, CardSecrets } from '@galet/contract/api';
 import { PLAN_NAMES } from '@galet/contract/plans';
-import { useWidth } from '../../hooks/useWidth';
+import { useWidth } from '../../hooks/common/useWidth';
 import { colors, sizes, spacing } from '../../theme/tokens';
 import { Column, Row } from '../common/Layout';
 import { Mark } from '../common/Mark';

@@ -3,7 +3,7 @@ import Snowflake from 'lucide-react-native/icons/snowflake';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDevice } from '../../hooks/useDevice';
+import { useDevice } from '../../hooks/common/useDevice';
 import {
   colors,
   frostGradient,

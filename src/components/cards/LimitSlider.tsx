@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PLAN_NAMES, type PlanCode } from '@galet/contract/plans';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/common/useFormat';
 import { colors, sizes } from '../../theme/tokens';
 import { Row } from '../common/Layout';
 import { Text } from '../common/Text';

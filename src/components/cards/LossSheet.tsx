@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Card } from '@galet/contract/api';
 import { useCardReplacement } from '../../hooks/cards/useCards';
-import { whenDone } from '../../hooks/useCommand';
+import { whenDone } from '../../hooks/data/useCommand';
 import { ChoiceList } from '../common/ChoiceList';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { Notice } from '../common/Notice';

@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PaymentCheck, PaymentQuestion } from '@galet/contract/api';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/common/useFormat';
 import { announce } from '../../utils/toast';
 import { DetailRows } from '../common/DetailRows';
 import { Notice } from '../common/Notice';

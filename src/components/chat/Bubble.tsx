@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/common/useFormat';
 import { colors, radii, sizes, spacing, tones } from '../../theme/tokens';
 import { Column } from '../common/Layout';
 import { Text } from '../common/Text';

@@ -3,8 +3,8 @@ import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Outbox } from '../../hooks/chat/useOutbox';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
+import { useReducedMotion } from '../../hooks/common/useReducedMotion';
 import { spacing } from '../../theme/tokens';
 import {
   dayOpeners,
@@ -12,8 +12,8 @@ import {
   type Outgoing,
   type Written,
 } from '../../utils/chat';
+import { DayHeading } from '../common/DayHeading';
 import { Column, Row } from '../common/Layout';
-import { DayHeading } from '../transactions/DayHeading';
 import type { Voice } from './Bubble';
 import { OutgoingBubble } from './OutgoingBubble';
 

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import type { Blocker } from '@galet/contract/api';
-import { useOpenLink } from '../../hooks/useOpenLink';
+import { useOpenLink } from '../../hooks/navigation/useOpenLink';
 import { RowGroup } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';

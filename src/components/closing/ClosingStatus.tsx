@@ -6,15 +6,15 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Closing } from '@galet/contract/api';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/common/useFormat';
 import { Card, RowGroup } from '../common/Card';
 import { DetailRows } from '../common/DetailRows';
 import { HeroCard } from '../common/HeroCard';
 import { IconTile } from '../common/IconTile';
 import { Row } from '../common/Layout';
+import { MenuEntry } from '../common/MenuSection';
 import { Text } from '../common/Text';
 import { TickList } from '../common/TickList';
-import { MenuEntry } from '../profile/MenuSection';
 
 export function ClosingStatus({ closing }: { closing: Closing }): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGoalDeletion } from '../../hooks/coach/useGoalForm';
-import { whenDone } from '../../hooks/useCommand';
+import { whenDone } from '../../hooks/data/useCommand';
 import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 

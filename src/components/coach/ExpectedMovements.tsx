@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ExpectedMovement, Forecast } from '@galet/contract/api';
 import type { Category } from '@galet/contract/categories';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/common/useFormat';
 import { CATEGORY_LOOKS } from '../../theme/categories';
 import { RowGroup } from '../common/Card';
 import { ListRow } from '../common/ListRow';

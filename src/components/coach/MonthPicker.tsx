@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { MonthChoice } from '../../hooks/coach/useCoach';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/common/useFormat';
 import { colors, sizes, spacing } from '../../theme/tokens';
 import { capitalize } from '../../utils/format';
 import { ChoiceSheet } from '../common/ChoiceSheet';

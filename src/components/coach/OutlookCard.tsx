@@ -3,7 +3,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Outlook } from '@galet/contract/api';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/common/useFormat';
 import { headlineOf } from '../../utils/coach';
 import { Card } from '../common/Card';
 import { Column } from '../common/Layout';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import { useFormat } from '../../hooks/useFormat';
-import { useHiddenAmounts } from '../../hooks/useHiddenAmounts';
-import { useWidth } from '../../hooks/useWidth';
+import { useFormat } from '../../hooks/common/useFormat';
+import { useHiddenAmounts } from '../../hooks/common/useHiddenAmounts';
+import { useWidth } from '../../hooks/common/useWidth';
 import { layout } from '../../theme/layout';
 import { colors, type } from '../../theme/tokens';
 import { chartScale } from '../../utils/chartScale';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G, Rect } from 'react-native-svg';
 import type { MonthTotals } from '@galet/contract/api';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/common/useFormat';
 import { tones } from '../../theme/tokens';
 import { capitalize } from '../../utils/format';
 import { Row } from '../common/Layout';

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Easing, type ViewProps } from 'react-native';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useReducedMotion } from '../../hooks/common/useReducedMotion';
 import { motion } from '../../theme/tokens';
 
 interface Props extends ViewProps {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CommandState } from '../../hooks/useCommand';
+import type { CommandState } from '../../hooks/data/useCommand';
 import { Button, type ButtonProps } from './Button';
 import { ReviewSheet } from './ReviewSheet';
 

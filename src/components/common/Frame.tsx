@@ -6,7 +6,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Remote } from '../../hooks/useRemote';
+import type { Remote } from '../../hooks/data/useRemote';
 import { layout } from '../../theme/layout';
 import { colors, spacing } from '../../theme/tokens';
 import { FreshnessBanner } from './FreshnessBanner';

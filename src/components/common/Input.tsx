@@ -1,6 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { useActivity } from '../../hooks/useActivity';
+import { useActivity } from '../../hooks/session/useActivity';
 import { colors, radii, sizes, spacing, tones, type } from '../../theme/tokens';
 
 export interface InputProps extends TextInputProps {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useFormat } from '../../hooks/useFormat';
-import { useHiddenAmounts } from '../../hooks/useHiddenAmounts';
+import { useFormat } from '../../hooks/common/useFormat';
+import { useHiddenAmounts } from '../../hooks/common/useHiddenAmounts';
 import { Text, type TextProps } from './Text';
 
 /** What fits the narrowest phone in the largest type. */

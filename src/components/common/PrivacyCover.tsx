@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useCovered } from '../../hooks/useCovered';
+import { useCovered } from '../../hooks/session/useCovered';
 import { colors, sizes } from '../../theme/tokens';
 import { Column } from './Layout';
 import { Mark } from './Mark';

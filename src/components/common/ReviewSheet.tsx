@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { CommandState } from '../../hooks/useCommand';
+import type { CommandState } from '../../hooks/data/useCommand';
 import { ReviewButton, ReviewSummary } from './ReviewSummary';
 import { Sheet } from './Sheet';
 

@@ -2,7 +2,7 @@ import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ConfirmationRequest } from '@galet/contract/api';
-import type { CommandState } from '../../hooks/useCommand';
+import type { CommandState } from '../../hooks/data/useCommand';
 import { Button, type ButtonProps } from './Button';
 import { DetailRows } from './DetailRows';
 import { Notice } from './Notice';

@@ -2,7 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useBack } from '../../hooks/useBack';
+import { useBack } from '../../hooks/navigation/useBack';
 import { spacing } from '../../theme/tokens';
 import { Frame, type FrameProps } from './Frame';
 import { IconButton } from './IconButton';

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useReducedMotion } from '../../hooks/common/useReducedMotion';
 import { colors, motion, radii, sizes, spacing } from '../../theme/tokens';
 import { Card } from './Card';
 import { Column, Row } from './Layout';

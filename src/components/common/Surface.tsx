@@ -2,7 +2,7 @@ import { createContext, useContext, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { useActivity } from '../../hooks/useActivity';
+import { useActivity } from '../../hooks/session/useActivity';
 import { layout } from '../../theme/layout';
 import { PrivacyCover } from './PrivacyCover';
 import { Toasts } from './Toasts';

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useReducedMotion } from '../../hooks/common/useReducedMotion';
 import { colors, motion, radii, sizes } from '../../theme/tokens';
 import { ListRow, type ListRowProps } from './ListRow';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PLAN_NAMES, PLANS, type PlanCode } from '@galet/contract/plans';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/common/useFormat';
 import { windowDays } from '../../utils/plans';
 import { Column, Row } from './Layout';
 import { Text } from './Text';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { PlanCode } from '@galet/contract/plans';
-import { useDevice } from '../../hooks/useDevice';
+import { useDevice } from '../../hooks/common/useDevice';
 import {
   radii,
   shadows,

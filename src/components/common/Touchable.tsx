@@ -6,7 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useReducedMotion } from '../../hooks/common/useReducedMotion';
 import { motion } from '../../theme/tokens';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {

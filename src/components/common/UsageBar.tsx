@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../hooks/useFormat';
-import { useHiddenAmounts } from '../../hooks/useHiddenAmounts';
+import { useFormat } from '../../hooks/common/useFormat';
+import { useHiddenAmounts } from '../../hooks/common/useHiddenAmounts';
 import type { Tone } from '../../theme/tokens';
 import { Column, Row } from './Layout';
 import { ProgressBar } from './ProgressBar';

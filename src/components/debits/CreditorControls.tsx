@@ -3,11 +3,8 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Mandate } from '@galet/contract/api';
-import {
-  useCreditorBlock,
-  useCreditorCap,
-} from '../../hooks/payments/useDebits';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/common/useFormat';
+import { useCreditorBlock, useCreditorCap } from '../../hooks/debits/useDebits';
 import { RowGroup } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { SwitchRow } from '../common/SwitchRow';

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DirectDebit } from '@galet/contract/api';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFormat } from '../../hooks/useFormat';
-import type { RemotePages } from '../../hooks/useRemote';
+import { useFormat } from '../../hooks/common/useFormat';
+import type { RemotePages } from '../../hooks/data/useRemote';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { Button } from '../common/Button';
 import { RowCard } from '../common/Card';
 import { HeroCard } from '../common/HeroCard';

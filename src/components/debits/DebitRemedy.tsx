@@ -1,11 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DirectDebit } from '@galet/contract/api';
-import {
-  useDebitRefund,
-  useDebitRefusal,
-} from '../../hooks/payments/useDebits';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/common/useFormat';
+import { useDebitRefund, useDebitRefusal } from '../../hooks/debits/useDebits';
 import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { DEBIT_LOOKS } from './debitLooks';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DirectDebit } from '@galet/contract/api';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { AmountRow } from '../common/AmountRow';
 import { Text } from '../common/Text';
 import { DEBIT_LOOKS, isVoid } from './debitLooks';

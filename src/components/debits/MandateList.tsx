@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Mandate } from '@galet/contract/api';
-import { useMandates } from '../../hooks/payments/useDebits';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/common/useFormat';
+import { useMandates } from '../../hooks/debits/useDebits';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { Avatar } from '../common/Avatar';
 import { ListRow } from '../common/ListRow';
+import { MenuSection } from '../common/MenuSection';
 import { RemoteView } from '../common/RemoteView';
 import { Text } from '../common/Text';
-import { MenuSection } from '../profile/MenuSection';
 
 function MandateRow({ mandate }: { mandate: Mandate }): ReactNode {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BankDetails } from '@galet/contract/api';
 import { formatIban } from '@galet/contract/format';
-import { useRib } from '../../hooks/payments/useDocuments';
+import { useRib } from '../../hooks/documents/useDocuments';
 import { colors, sizes } from '../../theme/tokens';
 import { copyText } from '../../utils/clipboard';
 import { RowGroup } from '../common/Card';

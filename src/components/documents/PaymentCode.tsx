@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PaymentRequest } from '@galet/contract/api';
-import { useBankDetails } from '../../hooks/payments/useDocuments';
-import { useFormat } from '../../hooks/useFormat';
-import { useOffline } from '../../hooks/useOffline';
+import { useFormat } from '../../hooks/common/useFormat';
+import { useOffline } from '../../hooks/data/useOffline';
+import { useBankDetails } from '../../hooks/documents/useDocuments';
 import { sizes } from '../../theme/tokens';
 import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';

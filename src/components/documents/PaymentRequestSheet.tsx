@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PaymentRequest } from '@galet/contract/api';
-import { usePaymentRequestForm } from '../../hooks/payments/useDocuments';
+import { usePaymentRequestForm } from '../../hooks/documents/useDocuments';
 import { centsOf } from '../../utils/validation';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';

@@ -5,11 +5,11 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Statement, StatementFormat } from '@galet/contract/api';
+import { useFormat } from '../../hooks/common/useFormat';
 import {
   useStatementFile,
   type AccountKind,
-} from '../../hooks/payments/useDocuments';
-import { useFormat } from '../../hooks/useFormat';
+} from '../../hooks/documents/useDocuments';
 import { colors, sizes } from '../../theme/tokens';
 import { capitalize } from '../../utils/format';
 import { RowGroup } from '../common/Card';

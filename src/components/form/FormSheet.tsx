@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { Submission } from '../../hooks/useSubmission';
+import type { Submission } from '../../hooks/form/useSubmission';
 import { CommandButton } from '../common/CommandButton';
 import { Sheet } from '../common/Sheet';
 

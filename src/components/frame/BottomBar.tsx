@@ -8,7 +8,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { switchTab, type TabName } from '../../navigation/links';
 import { colors, sizes, spacing } from '../../theme/tokens';
 import { Text } from '../common/Text';

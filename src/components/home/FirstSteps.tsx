@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Home } from '@galet/contract/api';
-import { useOpenLink } from '../../hooks/useOpenLink';
+import { useOpenLink } from '../../hooks/navigation/useOpenLink';
 import { spacing } from '../../theme/tokens';
 import { RowGroup } from '../common/Card';
 import { Column, Row } from '../common/Layout';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Home } from '@galet/contract/api';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { Section } from '../common/Section';
 import { NoTransactions } from '../transactions/NoTransactions';
 import { placeIn, TransactionRow } from '../transactions/TransactionRow';

@@ -2,8 +2,8 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Tip } from '@galet/contract/api';
-import { useHiddenAmounts } from '../../hooks/useHiddenAmounts';
-import { useOpenLink } from '../../hooks/useOpenLink';
+import { useHiddenAmounts } from '../../hooks/common/useHiddenAmounts';
+import { useOpenLink } from '../../hooks/navigation/useOpenLink';
 import { RowGroup } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIdentityPhotos } from '../../hooks/useIdentityPhotos';
+import { useIdentityPhotos } from '../../hooks/onboarding/useIdentityPhotos';
 import { Button } from '../common/Button';
 import { CommandButton } from '../common/CommandButton';
 import { Notice } from '../common/Notice';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TERMS } from '@galet/contract/terms';
+import { useCountries } from '../../hooks/form/useCountries';
 import { useIdentityStep } from '../../hooks/onboarding/useIdentityStep';
-import { useCountries } from '../../hooks/useCountries';
 import { CommandButton } from '../common/CommandButton';
 import { RemoteView } from '../common/RemoteView';
 import { PersonFields } from '../form/PersonFields';

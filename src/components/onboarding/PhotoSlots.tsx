@@ -5,7 +5,10 @@ import ScanFace from 'lucide-react-native/icons/scan-face';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
-import type { IdentityPhotos, PhotoKind } from '../../hooks/useIdentityPhotos';
+import type {
+  IdentityPhotos,
+  PhotoKind,
+} from '../../hooks/onboarding/useIdentityPhotos';
 import { colors, radii } from '../../theme/tokens';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import type { Applying } from '../../hooks/onboarding/useApplication';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { ProgressBar } from '../common/ProgressBar';
 import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AddingPayee } from '../../hooks/payments/useNewPayee';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { Review } from '../../hooks/useReview';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
+import type { Review } from '../../hooks/data/useReview';
+import type { AddingPayee } from '../../hooks/payees/useNewPayee';
 import { Button } from '../common/Button';
 import { CommandButton } from '../common/CommandButton';
 import { HeroCard } from '../common/HeroCard';

@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Payee } from '@galet/contract/api';
-import { usePayeeDeletion } from '../../hooks/payments/usePayees';
+import { usePayeeDeletion } from '../../hooks/payees/usePayees';
 import { copyText } from '../../utils/clipboard';
 import { shownName } from '../../utils/payees';
 import { RowGroup } from '../common/Card';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Payee } from '@galet/contract/api';
 import { TERMS } from '@galet/contract/terms';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/common/useFormat';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
 import { UsageBar } from '../common/UsageBar';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Payee } from '@galet/contract/api';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/common/useFormat';
 import { shortIban, shownName } from '../../utils/payees';
 import { Avatar } from '../common/Avatar';
 import { ListRow, type ListRowProps } from '../common/ListRow';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Payee } from '@galet/contract/api';
-import { usePayeeRenaming } from '../../hooks/payments/usePayees';
+import { usePayeeRenaming } from '../../hooks/payees/usePayees';
 import { FormSheet } from '../form/FormSheet';
 import { TextField } from '../form/TextField';
 

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PlanOverview } from '@galet/contract/api';
 import { PLAN_NAMES, PLANS, type PlanCode } from '@galet/contract/plans';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/common/useFormat';
 import { planMove } from '../../utils/plans';
 import { RowGroup } from '../common/Card';
 import { ListRow } from '../common/ListRow';

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PlanOverview } from '@galet/contract/api';
 import { PLAN_NAMES } from '@galet/contract/plans';
-import { useFormat } from '../../hooks/useFormat';
-import { usePlanWithdrawal } from '../../hooks/usePlan';
+import { useFormat } from '../../hooks/common/useFormat';
+import { usePlanWithdrawal } from '../../hooks/plans/usePlan';
 import { CommandButton } from '../common/CommandButton';
 import { Notice } from '../common/Notice';
 

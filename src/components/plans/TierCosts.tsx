@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PlanCost, PlanWorth } from '@galet/contract/api';
 import { PLAN_NAMES } from '@galet/contract/plans';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/common/useFormat';
 import { Card } from '../common/Card';
 import { DetailRows } from '../common/DetailRows';
 import { Column, Row } from '../common/Layout';

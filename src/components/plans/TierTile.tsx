@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { PlanCode } from '@galet/contract/plans';
-import { useDevice } from '../../hooks/useDevice';
+import { useDevice } from '../../hooks/common/useDevice';
 import { radii, sizes, spacing, tierGradients } from '../../theme/tokens';
 import { Mark } from '../common/Mark';
 import { accentOf } from '../common/TierSurface';

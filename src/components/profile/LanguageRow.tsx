@@ -2,7 +2,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGES } from '@galet/contract/language';
-import { useSharedLanguage } from '../../hooks/useProfile';
+import { useSharedLanguage } from '../../hooks/profile/useProfile';
 import { LANGUAGE_NAMES } from '../../i18n/languageNames';
 import { ChoiceSheet } from '../common/ChoiceSheet';
 import { ListRow } from '../common/ListRow';

@@ -3,15 +3,15 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { User } from '@galet/contract/api';
-import { useCountries } from '../../hooks/useCountries';
-import { useFormat } from '../../hooks/useFormat';
-import { useHome } from '../../hooks/useHome';
+import { useFormat } from '../../hooks/common/useFormat';
+import { useCountries } from '../../hooks/form/useCountries';
+import { useHome } from '../../hooks/home/useHome';
 import { spacedPhone } from '../../utils/format';
 import { Avatar } from '../common/Avatar';
 import { DetailRows } from '../common/DetailRows';
 import { Column } from '../common/Layout';
+import { MenuEntry, MenuSection } from '../common/MenuSection';
 import { Text } from '../common/Text';
-import { MenuEntry, MenuSection } from './MenuSection';
 
 export function PersonalDetails({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();

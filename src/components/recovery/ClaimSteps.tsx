@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  usePhoneProof,
-  type PhoneProof,
-} from '../../hooks/security/usePhoneProof';
-import {
   useCodeClaim,
   useIdentityClaim,
   type OnClaimed,
-} from '../../hooks/security/useRecoveryClaim';
+} from '../../hooks/recovery/useRecoveryClaim';
+import {
+  usePhoneProof,
+  type PhoneProof,
+} from '../../hooks/security/usePhoneProof';
 import { Text } from '../common/Text';
 import { PersonFields } from '../form/PersonFields';
 import { NumberStep, TextedCodeStep } from '../security/PhoneProofSteps';

@@ -4,7 +4,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Siren from 'lucide-react-native/icons/siren';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { OnClaimed } from '../../hooks/security/useRecoveryClaim';
+import type { OnClaimed } from '../../hooks/recovery/useRecoveryClaim';
 import { RowGroup } from '../common/Card';
 import { HeroCard } from '../common/HeroCard';
 import { ListRow } from '../common/ListRow';

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SavingsAccount } from '@galet/contract/api';
+import { useFormat } from '../../hooks/common/useFormat';
+import { whenDone } from '../../hooks/data/useCommand';
 import { useSavingsClosing } from '../../hooks/savings/useSavings';
-import { whenDone } from '../../hooks/useCommand';
-import { useFormat } from '../../hooks/useFormat';
 import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { DetailRows } from '../common/DetailRows';

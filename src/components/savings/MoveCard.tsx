@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SavingsAccount } from '@galet/contract/api';
+import { useFormat } from '../../hooks/common/useFormat';
+import { useHiddenAmounts } from '../../hooks/common/useHiddenAmounts';
+import { useHome } from '../../hooks/home/useHome';
 import { useSavingsMove } from '../../hooks/savings/useSavingsMove';
-import { useFormat } from '../../hooks/useFormat';
-import { useHiddenAmounts } from '../../hooks/useHiddenAmounts';
-import { useHome } from '../../hooks/useHome';
 import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { CommandButton } from '../common/CommandButton';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SavingsAccount } from '@galet/contract/api';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/common/useFormat';
 import { Column, Row } from '../common/Layout';
 import { Money } from '../common/Money';
 import { Pill } from '../common/Pill';

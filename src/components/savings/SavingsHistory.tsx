@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/common/useFormat';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { useSavingsHistory } from '../../hooks/savings/useSavings';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFormat } from '../../hooks/useFormat';
 import { CATEGORY_LOOKS } from '../../theme/categories';
 import { Card, RowGroup } from '../common/Card';
 import { ListRow } from '../common/ListRow';

@@ -5,12 +5,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { basisPointsOf } from '@galet/contract/money';
 import { TERMS } from '@galet/contract/terms';
+import { useFormat } from '../../hooks/common/useFormat';
+import { useHome } from '../../hooks/home/useHome';
 import {
   useSavingsOffer,
   useSavingsOpening,
 } from '../../hooks/savings/useSavings';
-import { useFormat } from '../../hooks/useFormat';
-import { useHome } from '../../hooks/useHome';
 import { RowGroup } from '../common/Card';
 import { CommandButton } from '../common/CommandButton';
 import { Column } from '../common/Layout';

@@ -5,11 +5,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Security } from '@galet/contract/api';
+import { useFormat } from '../../hooks/common/useFormat';
 import {
   useRevocation,
   type AccessKind,
 } from '../../hooks/security/useSecurity';
-import { useFormat } from '../../hooks/useFormat';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Security } from '@galet/contract/api';
+import { useFormat } from '../../hooks/common/useFormat';
 import { useEmergencyRelease } from '../../hooks/security/useSecurity';
-import { useFormat } from '../../hooks/useFormat';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { FormSheet } from '../form/FormSheet';

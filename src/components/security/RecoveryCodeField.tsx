@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { Submission } from '../../hooks/useSubmission';
+import type { Submission } from '../../hooks/form/useSubmission';
 import { TextField } from '../form/TextField';
 
 export function RecoveryCodeField<Values extends { recoveryCode: string }>({

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Security } from '@galet/contract/api';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { ListRow } from '../common/ListRow';
 import { Text } from '../common/Text';
 import { SAFETY_CODES, type SafetyCode } from './safetyCodes';

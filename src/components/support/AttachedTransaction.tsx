@@ -1,7 +1,7 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import type { SupportMessage } from '@galet/contract/api';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/common/useFormat';
 import { ListRow, type ListRowProps } from '../common/ListRow';
 import { Money } from '../common/Money';
 import { Text } from '../common/Text';

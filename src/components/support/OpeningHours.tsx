@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SupportStatus } from '@galet/contract/api';
-import { useLanguage } from '../../hooks/useLanguage';
+import { useLanguage } from '../../hooks/common/useLanguage';
 import { describeWeek } from '../../utils/supportHours';
 import { DetailRows } from '../common/DetailRows';
 

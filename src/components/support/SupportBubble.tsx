@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SupportMessage } from '@galet/contract/api';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { Bubble, Enclosure } from '../chat/Bubble';
 import { AttachedTransaction } from './AttachedTransaction';
 

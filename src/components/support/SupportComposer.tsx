@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { NewSupportMessage } from '@galet/contract/api';
 import type { Outbox } from '../../hooks/chat/useOutbox';
-import { useTransaction } from '../../hooks/useTransaction';
+import { useTransaction } from '../../hooks/transactions/useTransaction';
 import { Enclosure } from '../chat/Bubble';
 import { Composer } from '../chat/Composer';
 import { IconButton } from '../common/IconButton';

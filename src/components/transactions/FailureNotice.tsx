@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Failure } from '@galet/contract/api';
-import { useOpenLink } from '../../hooks/useOpenLink';
+import { useOpenLink } from '../../hooks/navigation/useOpenLink';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 

@@ -1,8 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { whenDone } from '../../hooks/useCommand';
-import { useSuspectCardBlock } from '../../hooks/useTransaction';
+import { whenDone } from '../../hooks/data/useCommand';
+import { useSuspectCardBlock } from '../../hooks/transactions/useTransaction';
 import { Button } from '../common/Button';
 import { CommandButton } from '../common/CommandButton';
 import { Sheet } from '../common/Sheet';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TransactionDetail } from '@galet/contract/api';
-import { useFormat } from '../../hooks/useFormat';
-import { useHiddenAmounts } from '../../hooks/useHiddenAmounts';
+import { useFormat } from '../../hooks/common/useFormat';
+import { useHiddenAmounts } from '../../hooks/common/useHiddenAmounts';
 import { DetailRows } from '../common/DetailRows';
 import { Notice } from '../common/Notice';
 

@@ -3,17 +3,17 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Transaction } from '@galet/contract/api';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { CATEGORY_LOOKS } from '../../theme/categories';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { totalCentsOf } from '../../utils/transactions';
+import { DayHeading } from '../common/DayHeading';
 import { IconTile } from '../common/IconTile';
 import { Column } from '../common/Layout';
 import { Money } from '../common/Money';
 import { Text } from '../common/Text';
 import { TitleLine } from '../common/TitleLine';
 import { Touchable } from '../common/Touchable';
-import { DayHeading } from './DayHeading';
 
 /** Where a row stands in its day, whose rows are drawn as one card. */
 interface Place {

@@ -1,8 +1,8 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TransferInDoubt } from '../../hooks/payments/useTransferInDoubt';
-import { useOffline } from '../../hooks/useOffline';
+import { useOffline } from '../../hooks/data/useOffline';
+import type { TransferInDoubt } from '../../hooks/transfers/useTransferInDoubt';
 import { Button } from '../common/Button';
 import { HeroCard } from '../common/HeroCard';
 import { Screen } from '../common/Screen';

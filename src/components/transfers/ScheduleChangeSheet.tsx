@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Transfer } from '@galet/contract/api';
+import { useFormat } from '../../hooks/common/useFormat';
 import {
   useTransferCancelling,
   useTransferSkipping,
-} from '../../hooks/payments/useTransfer';
-import { useFormat } from '../../hooks/useFormat';
+} from '../../hooks/transfers/useTransfer';
 import type { ScheduleChange } from '../../utils/transfers';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 

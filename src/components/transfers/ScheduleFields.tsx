@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TERMS } from '@galet/contract/terms';
-import type { TransferValues } from '../../hooks/payments/useTransferForm';
+import type { TransferValues } from '../../hooks/transfers/useTransferForm';
 import { shiftDay } from '../../utils/days';
 import { DateField } from '../form/DateField';
 import { SegmentedField } from '../form/SegmentedField';

@@ -6,9 +6,9 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Transfer } from '@galet/contract/api';
-import { useSendAgain } from '../../hooks/payments/useTransfer';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useReceipt } from '../../hooks/useTransaction';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
+import { useReceipt } from '../../hooks/transactions/useTransaction';
+import { useSendAgain } from '../../hooks/transfers/useTransfer';
 import {
   changesOpenTo,
   stageOf,

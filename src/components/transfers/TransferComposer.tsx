@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Transfer } from '@galet/contract/api';
-import { useTransferForm } from '../../hooks/payments/useTransferForm';
-import { useTransferSending } from '../../hooks/payments/useTransferSending';
-import { useFormat } from '../../hooks/useFormat';
-import { useHiddenAmounts } from '../../hooks/useHiddenAmounts';
-import { useHome } from '../../hooks/useHome';
+import { useFormat } from '../../hooks/common/useFormat';
+import { useHiddenAmounts } from '../../hooks/common/useHiddenAmounts';
+import { useHome } from '../../hooks/home/useHome';
+import { useTransferForm } from '../../hooks/transfers/useTransferForm';
+import { useTransferSending } from '../../hooks/transfers/useTransferSending';
 import type { StackParams } from '../../navigation/types';
 import { CommandButton } from '../common/CommandButton';
 import { Screen } from '../common/Screen';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Transfer } from '@galet/contract/api';
 import { formatIban } from '@galet/contract/format';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/common/useFormat';
 import { stageOf } from '../../utils/transfers';
 import { DetailRows } from '../common/DetailRows';
 

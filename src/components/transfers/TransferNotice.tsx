@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Transfer } from '@galet/contract/api';
-import { useSendAgain } from '../../hooks/payments/useTransfer';
+import { useSendAgain } from '../../hooks/transfers/useTransfer';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 

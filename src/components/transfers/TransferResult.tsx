@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Transfer } from '@galet/contract/api';
-import { useTransfer } from '../../hooks/payments/useTransfer';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
+import { useTransfer } from '../../hooks/transfers/useTransfer';
 import { stageOf } from '../../utils/transfers';
 import { Button } from '../common/Button';
 import { Screen } from '../common/Screen';

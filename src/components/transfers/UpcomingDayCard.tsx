@@ -2,12 +2,12 @@ import Gem from 'lucide-react-native/icons/gem';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import type { UpcomingDay } from '../../utils/upcoming';
 import { AmountRow } from '../common/AmountRow';
 import { RowGroup } from '../common/Card';
+import { DayHeading } from '../common/DayHeading';
 import { DebitRow } from '../debits/DebitRow';
-import { DayHeading } from '../transactions/DayHeading';
 import { UpcomingTransfer } from './UpcomingTransfer';
 
 export function UpcomingDayCard({

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Transfer } from '@galet/contract/api';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useOffline } from '../../hooks/useOffline';
+import { useOffline } from '../../hooks/data/useOffline';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { sizes, spacing } from '../../theme/tokens';
 import {
   changesOpenTo,

@@ -1,7 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTransferInDoubt } from '../../hooks/payments/useTransferInDoubt';
+import { useTransferInDoubt } from '../../hooks/transfers/useTransferInDoubt';
 import { Button } from '../common/Button';
 import { HeroCard } from '../common/HeroCard';
 import { Sheet } from '../common/Sheet';

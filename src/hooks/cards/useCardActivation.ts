@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { activateCard } from '../../services/cards';
 import { digits } from '../../utils/validation';
-import { useAppForm } from '../useAppForm';
-import { useSubmission, type Submission } from '../useSubmission';
+import { useAppForm } from '../form/useAppForm';
+import { useSubmission, type Submission } from '../form/useSubmission';
 
 export const LAST_DIGITS = 4;
 const SCHEMA = object({ last4: digits(LAST_DIGITS) });

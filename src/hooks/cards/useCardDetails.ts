@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 import type { CardSecrets } from '@galet/contract/api';
 import { TERMS } from '@galet/contract/terms';
 import { fetchCardSecrets } from '../../services/cards';
-import { useCommand, type CommandState } from '../useCommand';
-import { useCovered } from '../useCovered';
+import { useCommand, type CommandState } from '../data/useCommand';
+import { useCovered } from '../session/useCovered';
 
 export interface CardDetails {
   command: CommandState;

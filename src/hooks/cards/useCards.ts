@@ -7,9 +7,13 @@ import {
   orderCard,
   replaceCard,
 } from '../../services/cards';
-import { useCommand, type Command, type CommandOptions } from '../useCommand';
-import { useRemote, type Remote } from '../useRemote';
-import { useAppDispatch } from '../useStore';
+import {
+  useCommand,
+  type Command,
+  type CommandOptions,
+} from '../data/useCommand';
+import { useRemote, type Remote } from '../data/useRemote';
+import { useAppDispatch } from '../data/useStore';
 
 export interface CardChoice {
   cards: Remote<List<Card>>;

@@ -5,9 +5,9 @@ import { object } from 'yup';
 import type { Card } from '@galet/contract/api';
 import { PLAN_NAMES, type LimitKind } from '@galet/contract/plans';
 import { centsOf, typedAmount } from '../../utils/validation';
-import { useAppForm } from '../useAppForm';
-import type { CommandState } from '../useCommand';
-import { useFormat } from '../useFormat';
+import { useFormat } from '../common/useFormat';
+import type { CommandState } from '../data/useCommand';
+import { useAppForm } from '../form/useAppForm';
 import { useCardChange } from './useCards';
 
 interface LimitForm {

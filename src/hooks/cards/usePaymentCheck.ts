@@ -6,9 +6,9 @@ import { decimalsOf } from '@galet/contract/currencies';
 import { checkPayment, listCurrencies } from '../../services/cards';
 import type { Choice } from '../../utils/choices';
 import { centsOf, typedAmount } from '../../utils/validation';
-import { useAppForm } from '../useAppForm';
-import { useDebounced } from '../useDebounced';
-import { useRemote, type Remote } from '../useRemote';
+import { useDebounced } from '../common/useDebounced';
+import { useRemote, type Remote } from '../data/useRemote';
+import { useAppForm } from '../form/useAppForm';
 
 export interface TypedQuestion extends Omit<PaymentQuestion, 'amount'> {
   amount: string;

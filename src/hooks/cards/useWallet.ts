@@ -4,8 +4,8 @@ import type { WalletChallenge, WalletPass } from '@galet/contract/api';
 import type { WalletCard } from '../../device/Device';
 import { allowIntoWallet, fetchWalletPass } from '../../services/cards';
 import { toast } from '../../utils/toast';
-import { useCommand } from '../useCommand';
-import { useDevice } from '../useDevice';
+import { useDevice } from '../common/useDevice';
+import { useCommand } from '../data/useCommand';
 
 interface WalletAdding {
   busy: boolean;

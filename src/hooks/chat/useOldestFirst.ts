@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import type { RemotePages } from '../useRemote';
+import type { RemotePages } from '../data/useRemote';
 
 /** The server pages a conversation backwards; it is read forwards. */
 export function useOldestFirst<Item>(

@@ -9,9 +9,9 @@ import {
   type Outgoing,
   type Written,
 } from '../../utils/chat';
-import type { Outcome } from '../useCommand';
-import { useOffline } from '../useOffline';
-import { useAppDispatch, useAppSelector } from '../useStore';
+import type { Outcome } from '../data/useCommand';
+import { useOffline } from '../data/useOffline';
+import { useAppDispatch, useAppSelector } from '../data/useStore';
 
 interface Kept<Body extends Written> {
   /** What is in the composer. All but its text starts out unset. */

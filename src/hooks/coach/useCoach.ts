@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { Answer, CoachMonth, Forecast } from '@galet/contract/api';
 import { getCoachMonth, getForecast, listGoals } from '../../services/coach';
 import { monthsBetween } from '../../utils/days';
-import { useRemote, type Remote } from '../useRemote';
+import { useRemote, type Remote } from '../data/useRemote';
 
 export interface MonthChoice {
   /** Newest first. */

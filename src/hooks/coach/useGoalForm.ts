@@ -5,9 +5,13 @@ import type { BudgetGoal, NewGoal } from '@galet/contract/api';
 import type { SpendingCategory } from '@galet/contract/categories';
 import { createGoal, deleteGoal, editGoal } from '../../services/coach';
 import { centsOf, typedAmount } from '../../utils/validation';
-import { useAppForm } from '../useAppForm';
-import { useCommand, type Command, type CommandState } from '../useCommand';
-import { useFormat } from '../useFormat';
+import { useFormat } from '../common/useFormat';
+import {
+  useCommand,
+  type Command,
+  type CommandState,
+} from '../data/useCommand';
+import { useAppForm } from '../form/useAppForm';
 
 interface TypedGoal {
   kind: NewGoal['kind'];

@@ -4,11 +4,11 @@ import type { Application, SignedIn } from '@galet/contract/api';
 import { isRefusedWith } from '../../api/ApiClient';
 import { getApplication } from '../../services/application';
 import { toast } from '../../utils/toast';
-import { useAppNavigation } from '../useAppNavigation';
-import { useLiveUpdates } from '../useLiveUpdates';
-import { useRemote, type Remote } from '../useRemote';
-import { useAppDispatch } from '../useStore';
-import { useToken } from '../useToken';
+import { useLiveUpdates } from '../data/useLiveUpdates';
+import { useRemote, type Remote } from '../data/useRemote';
+import { useAppDispatch } from '../data/useStore';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { useToken } from '../session/useToken';
 
 export type Step = 'plan' | Application['step'];
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { SignedIn } from '@galet/contract/api';
 import { isIdleSince } from '../../utils/idle';
 import { toast } from '../../utils/toast';
-import { useSession } from '../useSession';
-import { useSignIn, type SignIn } from '../useSignIn';
+import { useSession } from '../session/useSession';
+import { useSignIn, type SignIn } from '../session/useSignIn';
 import type { Applying } from './useApplication';
 
 /** Enters the new account by itself while the passkey's session lasts; otherwise by signing in. */

@@ -1,7 +1,7 @@
 import type { Consent } from '@galet/contract/api';
 import { getConsent, giveConsent } from '../../services/application';
-import { useCommand, type CommandState } from '../useCommand';
-import { useRemote, type Remote } from '../useRemote';
+import { useCommand, type CommandState } from '../data/useCommand';
+import { useRemote, type Remote } from '../data/useRemote';
 import type { Applying } from './useApplication';
 
 interface ConsentStep {

@@ -5,11 +5,11 @@ import { TERMS } from '@galet/contract/terms';
 import { startDeposit, submitApplication } from '../../services/application';
 import { toast } from '../../utils/toast';
 import { centsOf, typedAmount } from '../../utils/validation';
-import { useAppForm } from '../useAppForm';
-import { useCommand, whenDone, type CommandState } from '../useCommand';
-import { useDevice } from '../useDevice';
-import { useFormat } from '../useFormat';
-import { useSubmission, type Submission } from '../useSubmission';
+import { useDevice } from '../common/useDevice';
+import { useFormat } from '../common/useFormat';
+import { useCommand, whenDone, type CommandState } from '../data/useCommand';
+import { useAppForm } from '../form/useAppForm';
+import { useSubmission, type Submission } from '../form/useSubmission';
 import type { Applying } from './useApplication';
 
 const schema = object({

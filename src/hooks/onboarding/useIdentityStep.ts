@@ -7,9 +7,9 @@ import {
   RESIDENCE_RULES,
   typedDay,
 } from '../../utils/validation';
-import { useAppForm } from '../useAppForm';
-import { useFormat } from '../useFormat';
-import { useSubmission, type Submission } from '../useSubmission';
+import { useFormat } from '../common/useFormat';
+import { useAppForm } from '../form/useAppForm';
+import { useSubmission, type Submission } from '../form/useSubmission';
 import type { Applying } from './useApplication';
 
 const schema = object({

@@ -2,11 +2,11 @@ import {
   saveFirstPasskey,
   startFirstPasskey,
 } from '../../services/application';
-import { useCommand, whenDone } from '../useCommand';
+import { useCommand, whenDone } from '../data/useCommand';
 import {
   usePasskeyCreation,
   type PasskeyCreation,
-} from '../usePasskeyCreation';
+} from '../session/usePasskeyCreation';
 import type { Applying } from './useApplication';
 
 export function usePasskeyStep(applying: Applying): PasskeyCreation {

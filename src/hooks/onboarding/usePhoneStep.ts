@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { provePhone, resendPhoneCode } from '../../services/application';
 import { digits } from '../../utils/validation';
-import { useAppForm } from '../useAppForm';
-import { useCommand, whenDone, type CommandState } from '../useCommand';
-import { useSubmission, type Submission } from '../useSubmission';
+import { useCommand, whenDone, type CommandState } from '../data/useCommand';
+import { useAppForm } from '../form/useAppForm';
+import { useSubmission, type Submission } from '../form/useSubmission';
 import type { Applying } from './useApplication';
 
 const schema = object({ code: digits() });

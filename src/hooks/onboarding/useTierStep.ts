@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { PlanCode } from '@galet/contract/plans';
 import { changeTier, startApplication } from '../../services/application';
-import { useCommand, whenDone, type CommandState } from '../useCommand';
+import { useCommand, whenDone, type CommandState } from '../data/useCommand';
 import type { Applying } from './useApplication';
 
 interface TierStep {

@@ -5,10 +5,10 @@ import type { AutoSaving } from '@galet/contract/api';
 import { TERMS } from '@galet/contract/terms';
 import { setAutoSaving, stopAutoSaving } from '../../services/savings';
 import { centsOf, textRule, typedAmount } from '../../utils/validation';
-import { useAppForm } from '../useAppForm';
-import { useCommand, whenDone, type CommandState } from '../useCommand';
-import { useFormat } from '../useFormat';
-import { useSubmission } from '../useSubmission';
+import { useFormat } from '../common/useFormat';
+import { useCommand, whenDone, type CommandState } from '../data/useCommand';
+import { useAppForm } from '../form/useAppForm';
+import { useSubmission } from '../form/useSubmission';
 
 interface AutoSavingForm {
   control: Control<{ amount: string; dayOfMonth: string }>;

@@ -7,14 +7,14 @@ import {
   openSavings,
 } from '../../services/savings';
 import { listTransactions } from '../../services/transactions';
-import { useCommand, type Command } from '../useCommand';
-import { useHome } from '../useHome';
+import { useCommand, type Command } from '../data/useCommand';
 import {
   useRemote,
   useRemotePages,
   type Remote,
   type RemotePages,
-} from '../useRemote';
+} from '../data/useRemote';
+import { useHome } from '../home/useHome';
 
 const RECENT_MOVES = 5;
 

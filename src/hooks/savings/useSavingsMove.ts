@@ -5,10 +5,10 @@ import { object } from 'yup';
 import type { SavingsMove } from '@galet/contract/api';
 import { moveSavings } from '../../services/savings';
 import { centsOf, typedAmount } from '../../utils/validation';
-import { useAppForm } from '../useAppForm';
-import type { CommandState } from '../useCommand';
-import { useFormat } from '../useFormat';
-import { useSubmission } from '../useSubmission';
+import { useFormat } from '../common/useFormat';
+import type { CommandState } from '../data/useCommand';
+import { useAppForm } from '../form/useAppForm';
+import { useSubmission } from '../form/useSubmission';
 
 interface TypedMove {
   direction: SavingsMove['direction'];

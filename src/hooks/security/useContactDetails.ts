@@ -3,8 +3,8 @@ import { object } from 'yup';
 import type { Residence } from '@galet/contract/api';
 import { changeAddress, changePhone } from '../../services/contactDetails';
 import { digits, RESIDENCE_RULES } from '../../utils/validation';
-import { useAppForm } from '../useAppForm';
-import { useSubmission, type Submission } from '../useSubmission';
+import { useAppForm } from '../form/useAppForm';
+import { useSubmission, type Submission } from '../form/useSubmission';
 
 const codeSchema = object({ code: digits() });
 const addressSchema = object(RESIDENCE_RULES);

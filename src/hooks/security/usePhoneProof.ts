@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { textCode } from '../../services/contactDetails';
 import { requiredText } from '../../utils/validation';
-import { useAppForm } from '../useAppForm';
-import { useSubmission, type Submission } from '../useSubmission';
+import { useAppForm } from '../form/useAppForm';
+import { useSubmission, type Submission } from '../form/useSubmission';
 
 const schema = object({ phone: requiredText(40) });
 

@@ -10,8 +10,8 @@ import {
   type Command,
   type CommandState,
   type Outcome,
-} from '../useCommand';
-import { useDownload } from '../useDownload';
+} from '../data/useCommand';
+import { useDownload } from '../data/useDownload';
 
 export interface CodeMaking<Code> extends CommandState {
   /** It lives as long as its screen, and nowhere else on the phone. */

@@ -10,14 +10,14 @@ import {
   type Revocation,
 } from '../../services/security';
 import { requiredText } from '../../utils/validation';
-import { useAppForm } from '../useAppForm';
-import { useCommand, type Command } from '../useCommand';
+import { useCommand, type Command } from '../data/useCommand';
+import { useRemote, type Remote } from '../data/useRemote';
+import { useAppForm } from '../form/useAppForm';
+import { useSubmission, type Submission } from '../form/useSubmission';
 import {
   usePasskeyCreation,
   type PasskeyCreation,
-} from '../usePasskeyCreation';
-import { useRemote, type Remote } from '../useRemote';
-import { useSubmission, type Submission } from '../useSubmission';
+} from '../session/usePasskeyCreation';
 
 export type AccessKind = keyof typeof revokeAccess;
 

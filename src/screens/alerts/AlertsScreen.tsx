@@ -8,9 +8,9 @@ import { HeroCard } from '../../components/common/HeroCard';
 import { IconButton } from '../../components/common/IconButton';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
-import { useAlerts } from '../../hooks/useAlerts';
-import { useHome } from '../../hooks/useHome';
-import { usePushConsent } from '../../hooks/usePush';
+import { useAlerts } from '../../hooks/alerts/useAlerts';
+import { usePushConsent } from '../../hooks/alerts/usePush';
+import { useHome } from '../../hooks/home/useHome';
 import type { ScreenProps } from '../../navigation/types';
 
 export function AlertsScreen({ route }: ScreenProps<'Alerts'>): ReactNode {

@@ -8,8 +8,8 @@ import { RemoteView } from '../../components/common/RemoteView';
 import { Screen } from '../../components/common/Screen';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { Text } from '../../components/common/Text';
-import { useAlertSettings } from '../../hooks/useAlertSettings';
-import { usePushConsent } from '../../hooks/usePush';
+import { useAlertSettings } from '../../hooks/alerts/useAlertSettings';
+import { usePushConsent } from '../../hooks/alerts/usePush';
 
 const GROUPS = ['money', 'cards', 'coach', 'support'] as const;
 

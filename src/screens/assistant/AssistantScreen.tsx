@@ -7,7 +7,7 @@ import { NextSteps } from '../../components/assistant/NextSteps';
 import { ProposalSheet } from '../../components/assistant/ProposalSheet';
 import { Conversation } from '../../components/chat/Conversation';
 import { Screen } from '../../components/common/Screen';
-import { useAssistant } from '../../hooks/chat/useAssistant';
+import { useAssistant } from '../../hooks/assistant/useAssistant';
 
 export function AssistantScreen(): ReactNode {
   const { t } = useTranslation();

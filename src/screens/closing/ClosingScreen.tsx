@@ -11,7 +11,7 @@ import {
   useClosing,
   useClosingRequest,
   useClosingWithdrawal,
-} from '../../hooks/useClosing';
+} from '../../hooks/closing/useClosing';
 
 /** Money that is only held may come back, so it needs somewhere to go too. */
 function needsPayee({ status, payoutCents, blockers }: Closing): boolean {

@@ -15,8 +15,8 @@ import { Notice } from '../../components/common/Notice';
 import { RemoteView } from '../../components/common/RemoteView';
 import { Screen } from '../../components/common/Screen';
 import { Section } from '../../components/common/Section';
-import { useDeletionRequest } from '../../hooks/useClosing';
-import { useFormat } from '../../hooks/useFormat';
+import { useDeletionRequest } from '../../hooks/closing/useClosing';
+import { useFormat } from '../../hooks/common/useFormat';
 
 export function DeletionScreen(): ReactNode {
   const { t } = useTranslation();

@@ -7,12 +7,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TERMS } from '@galet/contract/terms';
 import { RowGroup } from '../../components/common/Card';
+import { MenuEntry, MenuSection } from '../../components/common/MenuSection';
 import { RemoteView } from '../../components/common/RemoteView';
 import { Screen } from '../../components/common/Screen';
 import { SwitchRow } from '../../components/common/SwitchRow';
-import { MenuEntry, MenuSection } from '../../components/profile/MenuSection';
-import { useAlertSettings } from '../../hooks/useAlertSettings';
-import { useFormat } from '../../hooks/useFormat';
+import { useAlertSettings } from '../../hooks/alerts/useAlertSettings';
+import { useFormat } from '../../hooks/common/useFormat';
 
 const ALERTS = [
   { alert: 'cap_80', icon: Gauge, tone: 'warning' },

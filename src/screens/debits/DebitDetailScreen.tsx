@@ -4,7 +4,7 @@ import { RemoteView } from '../../components/common/RemoteView';
 import { Screen } from '../../components/common/Screen';
 import { DebitRemedy } from '../../components/debits/DebitRemedy';
 import { DebitSummary } from '../../components/debits/DebitSummary';
-import { useDebit } from '../../hooks/payments/useDebits';
+import { useDebit } from '../../hooks/debits/useDebits';
 import type { ScreenProps } from '../../navigation/types';
 
 export function DebitDetailScreen({

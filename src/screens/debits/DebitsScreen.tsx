@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common/Screen';
 import { DebitList } from '../../components/debits/DebitList';
 import { MandateList } from '../../components/debits/MandateList';
-import { useDebits } from '../../hooks/payments/useDebits';
+import { useDebits } from '../../hooks/debits/useDebits';
 
 export function DebitsScreen(): ReactNode {
   const { t } = useTranslation();

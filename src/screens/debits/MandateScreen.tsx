@@ -6,8 +6,8 @@ import { RemoteStandIn } from '../../components/common/RemoteView';
 import { Screen } from '../../components/common/Screen';
 import { CreditorControls } from '../../components/debits/CreditorControls';
 import { DebitList } from '../../components/debits/DebitList';
-import { useDebits, useMandates } from '../../hooks/payments/useDebits';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/common/useFormat';
+import { useDebits, useMandates } from '../../hooks/debits/useDebits';
 import type { ScreenProps } from '../../navigation/types';
 
 export function MandateScreen({ route }: ScreenProps<'Mandate'>): ReactNode {

@@ -7,8 +7,8 @@ import { RemoteView } from '../../components/common/RemoteView';
 import { Screen } from '../../components/common/Screen';
 import { BankDetailRows } from '../../components/documents/BankDetailRows';
 import { PaymentCode } from '../../components/documents/PaymentCode';
-import { useBankDetails } from '../../hooks/payments/useDocuments';
-import { useTextSharing } from '../../hooks/useTextSharing';
+import { useTextSharing } from '../../hooks/common/useTextSharing';
+import { useBankDetails } from '../../hooks/documents/useDocuments';
 
 export function ReceiveScreen(): ReactNode {
   const { t } = useTranslation();

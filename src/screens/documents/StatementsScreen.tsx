@@ -9,12 +9,12 @@ import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
 import { Segmented } from '../../components/common/Segmented';
 import { StatementSheet } from '../../components/documents/StatementSheet';
+import { useFormat } from '../../hooks/common/useFormat';
+import { useHiddenAmounts } from '../../hooks/common/useHiddenAmounts';
 import {
   useStatements,
   type AccountKind,
-} from '../../hooks/payments/useDocuments';
-import { useFormat } from '../../hooks/useFormat';
-import { useHiddenAmounts } from '../../hooks/useHiddenAmounts';
+} from '../../hooks/documents/useDocuments';
 import { capitalize } from '../../utils/format';
 
 const ACCOUNTS = ['current', 'savings'] as const;

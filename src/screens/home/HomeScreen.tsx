@@ -11,7 +11,7 @@ import { QuickActions } from '../../components/home/QuickActions';
 import { RecentTransactions } from '../../components/home/RecentTransactions';
 import { TipCard } from '../../components/home/TipCard';
 import { VirtualCardRow } from '../../components/home/VirtualCardRow';
-import { useHome } from '../../hooks/useHome';
+import { useHome } from '../../hooks/home/useHome';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();

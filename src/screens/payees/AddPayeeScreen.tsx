@@ -8,8 +8,8 @@ import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { TextField } from '../../components/form/TextField';
 import { NameCheckReview } from '../../components/payees/NameCheckReview';
-import { useNewPayee } from '../../hooks/payments/useNewPayee';
-import { useFormat } from '../../hooks/useFormat';
+import { useFormat } from '../../hooks/common/useFormat';
+import { useNewPayee } from '../../hooks/payees/useNewPayee';
 import type { ScreenProps } from '../../navigation/types';
 import { type } from '../../theme/tokens';
 

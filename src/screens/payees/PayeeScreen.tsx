@@ -6,7 +6,7 @@ import { Screen } from '../../components/common/Screen';
 import { PayeeActions } from '../../components/payees/PayeeActions';
 import { PayeeCap } from '../../components/payees/PayeeCap';
 import { PayeeHero } from '../../components/payees/PayeeHero';
-import { usePayees } from '../../hooks/payments/usePayees';
+import { usePayees } from '../../hooks/payees/usePayees';
 import type { ScreenProps } from '../../navigation/types';
 
 export function PayeeScreen({

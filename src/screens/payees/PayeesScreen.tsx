@@ -7,8 +7,8 @@ import { HeroCard } from '../../components/common/HeroCard';
 import { RemoteView } from '../../components/common/RemoteView';
 import { Screen } from '../../components/common/Screen';
 import { PayeeList } from '../../components/payees/PayeeList';
-import { usePayees } from '../../hooks/payments/usePayees';
-import { useOffline } from '../../hooks/useOffline';
+import { useOffline } from '../../hooks/data/useOffline';
+import { usePayees } from '../../hooks/payees/usePayees';
 import type { ScreenProps } from '../../navigation/types';
 
 export function PayeesScreen({ navigation }: ScreenProps<'Payees'>): ReactNode {

@@ -8,7 +8,7 @@ import { Screen } from '../../components/common/Screen';
 import { TierCard } from '../../components/common/TierCard';
 import { ChangeEffects } from '../../components/plans/ChangeEffects';
 import { PendingChange } from '../../components/plans/PendingChange';
-import { usePlan, usePlanChange } from '../../hooks/usePlan';
+import { usePlan, usePlanChange } from '../../hooks/plans/usePlan';
 import type { ScreenProps } from '../../navigation/types';
 import { planMove } from '../../utils/plans';
 

@@ -5,7 +5,7 @@ import { Screen } from '../../components/common/Screen';
 import { CurrentPlan } from '../../components/plans/CurrentPlan';
 import { OtherPlans } from '../../components/plans/OtherPlans';
 import { PlanOptions } from '../../components/plans/PlanOptions';
-import { usePlan } from '../../hooks/usePlan';
+import { usePlan } from '../../hooks/plans/usePlan';
 
 export function PlanScreen(): ReactNode {
   const { t } = useTranslation();

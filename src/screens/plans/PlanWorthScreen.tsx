@@ -10,7 +10,7 @@ import { HeroCard } from '../../components/common/HeroCard';
 import { RemoteView } from '../../components/common/RemoteView';
 import { Screen } from '../../components/common/Screen';
 import { TierCosts } from '../../components/plans/TierCosts';
-import { usePlanWorth } from '../../hooks/usePlan';
+import { usePlanWorth } from '../../hooks/plans/usePlan';
 import type { ScreenProps } from '../../navigation/types';
 
 const LOOKS = {

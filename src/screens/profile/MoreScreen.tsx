@@ -13,10 +13,10 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/common/Avatar';
 import { RowGroup } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
+import { MenuEntry, MenuSection } from '../../components/common/MenuSection';
 import { TabScreen } from '../../components/common/TabScreen';
-import { MenuEntry, MenuSection } from '../../components/profile/MenuSection';
-import { useHome } from '../../hooks/useHome';
-import { useProfile } from '../../hooks/useProfile';
+import { useHome } from '../../hooks/home/useHome';
+import { useProfile } from '../../hooks/profile/useProfile';
 import type { ScreenProps } from '../../navigation/types';
 
 export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactNode {

@@ -8,13 +8,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { ListRow } from '../../components/common/ListRow';
+import { MenuEntry, MenuSection } from '../../components/common/MenuSection';
 import { RemoteView } from '../../components/common/RemoteView';
 import { Screen } from '../../components/common/Screen';
 import { LanguageRow } from '../../components/profile/LanguageRow';
-import { MenuEntry, MenuSection } from '../../components/profile/MenuSection';
 import { PersonalDetails } from '../../components/profile/PersonalDetails';
-import { useDataExport, useProfile } from '../../hooks/useProfile';
-import { useSession } from '../../hooks/useSession';
+import { useDataExport, useProfile } from '../../hooks/profile/useProfile';
+import { useSession } from '../../hooks/session/useSession';
 
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();

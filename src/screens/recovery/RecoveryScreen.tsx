@@ -9,7 +9,7 @@ import {
   ReviewStage,
 } from '../../components/recovery/RecoveryStages';
 import { RecoveryStart } from '../../components/recovery/RecoveryStart';
-import { useRecovery } from '../../hooks/security/useRecovery';
+import { useRecovery } from '../../hooks/recovery/useRecovery';
 
 const STAGES = {
   documents: PhotosStage,

@@ -7,10 +7,10 @@ import { RemoteStandIn } from '../../components/common/RemoteView';
 import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
 import { ResidenceFields } from '../../components/form/ResidenceFields';
+import { useCountries } from '../../hooks/form/useCountries';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
+import { useProfile } from '../../hooks/profile/useProfile';
 import { useAddressChange } from '../../hooks/security/useContactDetails';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCountries } from '../../hooks/useCountries';
-import { useProfile } from '../../hooks/useProfile';
 import type { Choice } from '../../utils/choices';
 
 function AddressForm({

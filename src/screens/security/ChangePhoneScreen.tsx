@@ -5,13 +5,13 @@ import {
   NumberStep,
   TextedCodeStep,
 } from '../../components/security/PhoneProofSteps';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
+import { useProfile } from '../../hooks/profile/useProfile';
 import { usePhoneChange } from '../../hooks/security/useContactDetails';
 import {
   usePhoneProof,
   type PhoneProof,
 } from '../../hooks/security/usePhoneProof';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useProfile } from '../../hooks/useProfile';
 
 function ConfirmStep({ proof }: { proof: PhoneProof }): ReactNode {
   const { t } = useTranslation();

@@ -7,11 +7,11 @@ import { CommandButton } from '../../components/common/CommandButton';
 import { QrImage } from '../../components/common/QrImage';
 import { CodeOffer } from '../../components/security/CodeOffer';
 import { CodeReveal } from '../../components/security/CodeReveal';
+import { useTextSharing } from '../../hooks/common/useTextSharing';
 import {
   useEmergencyCode,
   useEmergencySheet,
 } from '../../hooks/security/useSafetyCodes';
-import { useTextSharing } from '../../hooks/useTextSharing';
 
 export function EmergencyCodeScreen(): ReactNode {
   const { t } = useTranslation();

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { CodeOffer } from '../../components/security/CodeOffer';
 import { CodeReveal } from '../../components/security/CodeReveal';
+import { useTextSharing } from '../../hooks/common/useTextSharing';
 import { useRecoveryCode } from '../../hooks/security/useSafetyCodes';
-import { useTextSharing } from '../../hooks/useTextSharing';
 
 export function RecoveryCodeScreen(): ReactNode {
   const { t } = useTranslation();

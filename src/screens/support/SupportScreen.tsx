@@ -10,7 +10,10 @@ import { NextChange } from '../../components/support/NextChange';
 import { SupportBubble } from '../../components/support/SupportBubble';
 import { SupportComposer } from '../../components/support/SupportComposer';
 import { SupportWelcome } from '../../components/support/SupportWelcome';
-import { useSupportChat, useSupportStatus } from '../../hooks/chat/useSupport';
+import {
+  useSupportChat,
+  useSupportStatus,
+} from '../../hooks/support/useSupport';
 import type { ScreenProps } from '../../navigation/types';
 
 export function SupportScreen({ route }: ScreenProps<'Support'>): ReactNode {

@@ -6,7 +6,7 @@ import { FailureNotice } from '../../components/transactions/FailureNotice';
 import { TransactionActions } from '../../components/transactions/TransactionActions';
 import { TransactionFacts } from '../../components/transactions/TransactionFacts';
 import { TransactionHero } from '../../components/transactions/TransactionHero';
-import { useTransaction } from '../../hooks/useTransaction';
+import { useTransaction } from '../../hooks/transactions/useTransaction';
 import type { ScreenProps } from '../../navigation/types';
 
 export function TransactionDetailScreen({

@@ -11,8 +11,8 @@ import {
   placeIn,
   TransactionRow,
 } from '../../components/transactions/TransactionRow';
-import { useHome } from '../../hooks/useHome';
-import { useTransactionSearch } from '../../hooks/useTransactionSearch';
+import { useHome } from '../../hooks/home/useHome';
+import { useTransactionSearch } from '../../hooks/transactions/useTransactionSearch';
 import type { ScreenProps } from '../../navigation/types';
 
 export function TransactionsScreen({

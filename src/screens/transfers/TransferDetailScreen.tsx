@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RemoteView } from '../../components/common/RemoteView';
 import { Screen } from '../../components/common/Screen';
 import { TransferSummary } from '../../components/transfers/TransferSummary';
-import { useTransfer } from '../../hooks/payments/useTransfer';
+import { useTransfer } from '../../hooks/transfers/useTransfer';
 import type { ScreenProps } from '../../navigation/types';
 
 export function TransferDetailScreen({

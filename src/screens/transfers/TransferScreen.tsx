@@ -3,7 +3,7 @@ import type { Transfer } from '@galet/contract/api';
 import { AwaitingVerdict } from '../../components/transfers/AwaitingVerdict';
 import { TransferComposer } from '../../components/transfers/TransferComposer';
 import { TransferResult } from '../../components/transfers/TransferResult';
-import { useTransferInDoubt } from '../../hooks/payments/useTransferInDoubt';
+import { useTransferInDoubt } from '../../hooks/transfers/useTransferInDoubt';
 import type { ScreenProps } from '../../navigation/types';
 
 export function TransferScreen({ route }: ScreenProps<'Transfer'>): ReactNode {

@@ -7,7 +7,7 @@ import { HeroCard } from '../../components/common/HeroCard';
 import { RemoteView } from '../../components/common/RemoteView';
 import { Screen } from '../../components/common/Screen';
 import { UpcomingDayCard } from '../../components/transfers/UpcomingDayCard';
-import { useUpcoming } from '../../hooks/payments/useTransfer';
+import { useUpcoming } from '../../hooks/transfers/useTransfer';
 import type { ScreenProps } from '../../navigation/types';
 import { daysOf } from '../../utils/upcoming';
 

@@ -1,0 +1,40 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
+import type { Namespaces } from '../../i18n';
+import type { Tone } from '../../theme/tokens';
+import { RowGroup } from './Card';
+import { ListRow } from './ListRow';
+import { Section } from './Section';
+
+export function MenuSection(props: {
+  title: string;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <Section title={props.title}>
+      <RowGroup>{props.children}</RowGroup>
+    </Section>
+  );
+}
+
+interface EntryProps {
+  to: keyof Namespaces['translation']['menu'];
+  icon: LucideIcon;
+  tone?: Tone;
+  caption?: string;
+}
+
+/** A row that opens a screen, named after it. */
+export function MenuEntry({ to, ...row }: EntryProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <ListRow
+      {...row}
+      title={t(`menu.${to}`)}
+      onPress={() => navigation.navigate(to)}
+    />
+  );
+}
