@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useAppDispatch } from '../../src/hooks/data/useStore';
-import { bankApi } from '../../src/services/bankApi';
+import { invalidate } from '../../src/services/invalidation';
 
 const MINUTE_MS = 60_000;
 
@@ -9,7 +9,7 @@ export function useWaitingTimes(): void {
   const dispatch = useAppDispatch();
   useEffect(() => {
     const timer = setInterval(
-      () => dispatch(bankApi.util.invalidateTags(['support', 'reviews'])),
+      () => dispatch(invalidate(['support', 'reviews'])),
       MINUTE_MS,
     );
     return () => clearInterval(timer);

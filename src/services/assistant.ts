@@ -9,7 +9,7 @@ export const askAssistant = defineMutation('POST /assistant/messages', [
 ]);
 export const confirmAction = defineMutation(
   'POST /assistant/messages/:id/confirm',
-  ['assistant', 'account', 'cards', 'plan', 'savings', 'transfers'],
+  ['assistant', 'account', 'cards', 'payees', 'plan', 'savings', 'transfers'],
 );
 export const rejectAction = defineMutation(
   'POST /assistant/messages/:id/reject',

@@ -5,6 +5,7 @@ import type { Topic } from '@galet/contract/topics';
 import type { ApiFailure, ApiResult, Parts, Reply } from '../api/ApiClient';
 import type { AppThunk } from '../store/types';
 import { bankApi, EVERYTHING, type Caller, type Extras } from './bankApi';
+import { sendChange } from './invalidation';
 
 export type PagedRouteName = {
   [Name in RouteName]: Answer<Name> extends List<unknown> ? Name : never;
@@ -151,18 +152,20 @@ export function defineMutation<Name extends RouteName>(
     endpoints: build => ({
       [name]: build.mutation<unknown, Extras & { parts: object }>({
         query: request => ({ ...request, route, caller }),
-        invalidatesTags: (_, error) => (error ? [] : topics),
       }),
     }),
   });
   return {
-    send: (parts, extras) => async dispatch => {
-      const { data, error } = await dispatch(
-        endpoints[name].initiate({ ...extras, parts }, { track: false }),
-      );
-      return error
-        ? { error: asFailure(error) }
-        : { data: data as Reply<Name> };
-    },
+    send: (parts, extras) => dispatch =>
+      dispatch(
+        sendChange<Reply<Name>>(topics, async () => {
+          const { data, error } = await dispatch(
+            endpoints[name].initiate({ ...extras, parts }, { track: false }),
+          );
+          return error
+            ? { error: asFailure(error) }
+            : { data: data as Reply<Name> };
+        }),
+      ),
   };
 }

@@ -4,7 +4,8 @@ import { expireSession } from '../store/sessionThunks';
 import { networkChanged } from '../store/slices/network';
 import { selectLanguage } from '../store/slices/settings';
 import type { AppThunk } from '../store/types';
-import { bankApi, refreshEverything } from './bankApi';
+import { refreshEverything } from './bankApi';
+import { invalidate } from './invalidation';
 
 const FIRST_WAIT_MS = 250;
 const LONGEST_WAIT_MS = 15_000;
@@ -72,8 +73,7 @@ export function followEvents(caller: SecretName): AppThunk<Unsubscribe> {
               dispatch(refreshEverything());
             }
           },
-          onEvent: ({ topics }) =>
-            dispatch(bankApi.util.invalidateTags(topics)),
+          onEvent: ({ topics }) => dispatch(invalidate(topics)),
         },
         {
           token,

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Refusal } from '../../api/ApiClient';
 import { confirmAction, rejectAction } from '../../services/assistant';
-import { bankApi } from '../../services/bankApi';
+import { invalidate } from '../../services/invalidation';
 import { announce } from '../../utils/toast';
 import { useCommand, type Command } from '../data/useCommand';
 import { useAppDispatch } from '../data/useStore';
@@ -23,7 +23,7 @@ export function useProposal(): Proposal {
     setRefusal(message);
     announce(message);
     // No event says that a card has expired.
-    dispatch(bankApi.util.invalidateTags(['assistant']));
+    dispatch(invalidate(['assistant']));
     return true;
   }
 
