@@ -56,7 +56,7 @@ test('Check 6: on Top, a purchase in dollars has no fee and shows the source’s
   await phone.signIn(alex);
   await expect(phone.balance).toHaveText('€400.00');
   await phone.tap(/^Hudson Books/);
-  await phone.sees('€1 = 1.1 USD');
+  await phone.sees('€1 = 1.10 USD');
   await expect(phone.text('Fee').locator('..')).toContainText('€0.00');
 });
 

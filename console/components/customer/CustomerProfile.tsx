@@ -35,7 +35,7 @@ export function CustomerProfile({ profile, account }: CustomerFile): ReactNode {
       label: t('translation:identity.birthDate'),
       value: format.day(profile.birthDate),
     },
-    { label: t('translation:identity.phone'), value: profile.phone },
+    { label: t('translation:identity.phone'), value: profile.displayPhone },
     { label: t('person.address'), value: profile.address },
     {
       label: t('customer.since'),

@@ -58,7 +58,7 @@ export function Comparison(props: Props): ReactNode {
             choices={review.candidates.map(candidate => ({
               value: candidate.id,
               label: `${candidate.firstName} ${candidate.lastName}`,
-              caption: `${candidate.address} · ${candidate.phone}`,
+              caption: `${candidate.address} · ${candidate.displayPhone}`,
             }))}
           />
         </Section>

@@ -6,7 +6,6 @@ import type { User } from '@galet/contract/api';
 import { useFormat } from '../../hooks/common/useFormat';
 import { useCountries } from '../../hooks/form/useCountries';
 import { useHome } from '../../hooks/home/useHome';
-import { spacedPhone } from '../../utils/format';
 import { Avatar } from '../common/Avatar';
 import { DetailRows } from '../common/DetailRows';
 import { Column } from '../common/Layout';
@@ -43,7 +42,7 @@ export function PersonalDetails({ user }: { user: User }): ReactNode {
         <MenuEntry
           to="ChangePhone"
           icon={Smartphone}
-          caption={spacedPhone(user.phone)}
+          caption={user.displayPhone}
         />
         <MenuEntry to="ChangeAddress" icon={MapPin} caption={user.address} />
       </MenuSection>

@@ -38,7 +38,7 @@ export function ChangePhoneScreen(): ReactNode {
       label={t('contact.newPhone')}
     >
       <DetailRows
-        rows={[{ label: t('contact.currentPhone'), value: user?.phone }]}
+        rows={[{ label: t('contact.currentPhone'), value: user?.displayPhone }]}
       />
     </NumberStep>
   );
