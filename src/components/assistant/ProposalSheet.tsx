@@ -1,10 +1,11 @@
 import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ActionCard } from '@galet/contract/api';
+import type { ActionCard, AssistantMessage } from '@galet/contract/api';
 import { TERMS } from '@galet/contract/terms';
 import { useProposal } from '../../hooks/assistant/useProposal';
 import { whenDone } from '../../hooks/data/useCommand';
+import { useTransferInDoubt } from '../../hooks/transfers/useTransferInDoubt';
 import { Button } from '../common/Button';
 import { CommandButton } from '../common/CommandButton';
 import { DetailRows } from '../common/DetailRows';
@@ -14,29 +15,38 @@ import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 
 interface Props {
-  messageId: string;
+  message: AssistantMessage;
+  onClose(): void;
+}
+
+interface CardProps {
   card: ActionCard;
   onClose(): void;
 }
 
-function ExpiredSheet({ card, onClose }: Props): ReactNode {
+function HeldSheet({
+  card,
+  reason,
+  onClose,
+}: CardProps & { reason: string }): ReactNode {
   const { t } = useTranslation();
-  const minutes = TERMS.actionCardMinutes;
+
   return (
     <Sheet
       title={card.title}
       onClose={onClose}
       footer={<Button label={t('assistant.card.back')} onPress={onClose} />}
     >
-      <Notice
-        tone="warning"
-        message={t('assistant.card.expired', { minutes })}
-      />
+      <Notice tone="warning" message={reason} />
     </Sheet>
   );
 }
 
-function OpenSheet({ messageId, card, onClose }: Props): ReactNode {
+function OpenSheet({
+  messageId,
+  card,
+  onClose,
+}: CardProps & { messageId: string }): ReactNode {
   const { t } = useTranslation();
   const { confirm, reject, refusal } = useProposal();
   const proposal = { params: { id: messageId } };
@@ -86,10 +96,31 @@ function OpenSheet({ messageId, card, onClose }: Props): ReactNode {
 }
 
 /** The confirm card: the only way from the assistant's words to an action. */
-export function ProposalSheet(props: Props): ReactNode {
-  return props.card.expired ? (
-    <ExpiredSheet {...props} />
-  ) : (
-    <OpenSheet {...props} />
-  );
+export function ProposalSheet({ message, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const doubt = useTransferInDoubt();
+  const { id, card, proposedAction } = message;
+
+  if (!card) {
+    return null;
+  }
+  if (card.expired) {
+    const reason = t('assistant.card.expired', {
+      minutes: TERMS.actionCardMinutes,
+    });
+    return <HeldSheet card={card} reason={reason} onClose={onClose} />;
+  }
+  if (proposedAction?.type === 'transfer' && !doubt.isClear) {
+    return (
+      <HeldSheet
+        card={card}
+        reason={t('transfer.doubt.message')}
+        onClose={() => {
+          onClose();
+          doubt.ask();
+        }}
+      />
+    );
+  }
+  return <OpenSheet messageId={id} card={card} onClose={onClose} />;
 }

@@ -37,11 +37,10 @@ export function AssistantScreen(): ReactNode {
           </>
         )}
       />
-      {proposal?.card && (
+      {proposal && (
         <ProposalSheet
           key={proposal.id}
-          messageId={proposal.id}
-          card={proposal.card}
+          message={proposal}
           onClose={() => showProposal(null)}
         />
       )}
