@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Application, SignedIn } from '@galet/contract/api';
 import { isRefusedWith } from '../../api/ApiClient';
 import { getApplication } from '../../services/application';
+import { draftDiscarded } from '../../store/slices/cache';
 import { toast } from '../../utils/toast';
 import { useLiveUpdates } from '../data/useLiveUpdates';
 import { useRemote, type Remote } from '../data/useRemote';
@@ -11,6 +12,8 @@ import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useToken } from '../session/useToken';
 
 export type Step = 'plan' | Application['step'];
+
+export const IDENTITY_DRAFT = 'identity';
 
 const PREVIOUS: Partial<Record<Step, Step>> = {
   identity: 'plan',
@@ -54,6 +57,13 @@ export function useApplication(): Applying {
       navigation.goBack();
     }
   }, [isGone, navigation, setToken, t]);
+
+  // What was typed for an application that has ended must not greet the next applicant.
+  useEffect(() => {
+    if (held === false) {
+      dispatch(draftDiscarded(IDENTITY_DRAFT));
+    }
+  }, [dispatch, held]);
 
   const step = held === false ? 'plan' : (revisited ?? remote.data?.step);
   const previous = step && !remote.data?.reviewReason && PREVIOUS[step];

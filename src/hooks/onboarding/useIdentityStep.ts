@@ -10,7 +10,7 @@ import {
 import { useFormat } from '../common/useFormat';
 import { useAppForm } from '../form/useAppForm';
 import { useSubmission, type Submission } from '../form/useSubmission';
-import type { Applying } from './useApplication';
+import { IDENTITY_DRAFT, type Applying } from './useApplication';
 
 const schema = object({
   firstName: personName(),
@@ -39,7 +39,7 @@ export function useIdentityStep(applying: Applying): Submission<Values> {
   const saved = applying.remote.data?.identity;
   const form = useAppForm<Values>({
     schema,
-    draft: 'identity',
+    draft: IDENTITY_DRAFT,
     defaultValues: saved
       ? {
           ...saved,
