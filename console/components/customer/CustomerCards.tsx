@@ -37,6 +37,7 @@ function CardRow(props: { card: Card; onBlocked(): void }): ReactNode {
           <GuardedButton
             label={t('customer.block')}
             accessibilityLabel={t('customer.blockNamed', { last4 })}
+            compact
             question={t('customer.blockQuestion', { last4 })}
             consequence={t('customer.blockConsequence')}
             command={block}

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { SavedReply } from '@galet/contract/api';
-import { CommandButton } from '../../../src/components/common/CommandButton';
-import { Sheet } from '../../../src/components/common/Sheet';
+import { FormSheet } from '../../../src/components/form/FormSheet';
 import { SegmentedField } from '../../../src/components/form/SegmentedField';
 import { TextField } from '../../../src/components/form/TextField';
 import { sizes } from '../../../src/theme/tokens';
@@ -19,29 +18,19 @@ interface Props {
 export function NewReplySheet({ start, onSaved, onClose }: Props): ReactNode {
   const t = useWords();
   const languages = useLanguageChoices();
-  const { form, command, submit } = useNewReply(start, reply => {
+  const adding = useNewReply(start, reply => {
     onSaved(reply);
     onClose();
   });
   return (
-    <Sheet
-      title={t('replies.new')}
-      onClose={onClose}
-      footer={
-        <CommandButton
-          command={command}
-          label={t('translation:common.save')}
-          onPress={submit}
-        />
-      }
-    >
+    <FormSheet title={t('replies.new')} onClose={onClose} submission={adding}>
       <TextField
-        control={form.control}
+        control={adding.form.control}
         name="title"
         label={t('replies.name')}
       />
       <TextField
-        control={form.control}
+        control={adding.form.control}
         name="text"
         label={t('replies.text')}
         hint={t('replies.shared')}
@@ -49,12 +38,12 @@ export function NewReplySheet({ start, onSaved, onClose }: Props): ReactNode {
         style={styles.text}
       />
       <SegmentedField
-        control={form.control}
+        control={adding.form.control}
         name="language"
         label={t('translation:profile.language')}
         choices={languages}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -40,6 +40,7 @@ function Verdict({ review, decision, ...button }: VerdictProps): ReactNode {
     <GuardedButton
       {...button}
       label={t(`${words}.label`)}
+      compact
       question={t(`${words}.question`, { name })}
       consequence={t(`${words}.${kind}`)}
       command={useDecision(t(`${words}.done`, { name }))}

@@ -13,6 +13,7 @@ function RemoveButton({ id, name }: StaffMember): ReactNode {
     <GuardedButton
       label={t('remove')}
       accessibilityLabel={t('removeNamed', { name })}
+      compact
       question={t('team.removeQuestion', { name })}
       consequence={t('team.removeConsequence')}
       command={useMemberRemoval()}

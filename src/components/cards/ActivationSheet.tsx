@@ -4,9 +4,8 @@ import {
   LAST_DIGITS,
   useCardActivation,
 } from '../../hooks/cards/useCardActivation';
-import { CommandButton } from '../common/CommandButton';
-import { Sheet } from '../common/Sheet';
 import { CodeField } from '../form/CodeField';
+import { FormSheet } from '../form/FormSheet';
 
 interface Props {
   cardId: string;
@@ -15,27 +14,22 @@ interface Props {
 
 export function ActivationSheet({ cardId, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const { form, command, submit } = useCardActivation(cardId, onClose);
+  const activation = useCardActivation(cardId, onClose);
   return (
-    <Sheet
+    <FormSheet
       title={t('cards.activation.title')}
       onClose={onClose}
-      footer={
-        <CommandButton
-          command={command}
-          label={t('cards.activation.submit')}
-          onPress={submit}
-        />
-      }
+      submission={activation}
+      submitLabel={t('cards.activation.submit')}
     >
       <CodeField
-        control={form.control}
+        control={activation.form.control}
         name="last4"
         label={t('cards.activation.digits')}
         hint={t('cards.activation.hint')}
         length={LAST_DIGITS}
         autoFocus
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -7,6 +7,9 @@ import { ConfirmSheet } from './ConfirmSheet';
 interface Props<Name extends RouteName> extends Omit<ButtonProps, 'onPress'> {
   question: string;
   consequence: string;
+  /** By default, the button's own. */
+  confirmLabel?: string;
+  destructive?: boolean;
   command: Command<Name>;
   request: NoInfer<Parameters<Command<Name>['run']>[0]>;
   onDone?(): void;
@@ -23,6 +26,8 @@ export function GuardedButton<Name extends RouteName>({
   onDone,
   children,
   variant = 'dangerQuiet',
+  confirmLabel,
+  destructive = variant === 'dangerQuiet',
   ...button
 }: Props<Name>): ReactNode {
   const [asking, setAsking] = useState(false);
@@ -39,7 +44,6 @@ export function GuardedButton<Name extends RouteName>({
       <Button
         {...button}
         variant={variant}
-        compact
         disabled={button.disabled || command.offline}
         onPress={() => setAsking(true)}
       />
@@ -47,8 +51,8 @@ export function GuardedButton<Name extends RouteName>({
         <ConfirmSheet
           title={question}
           message={consequence}
-          confirmLabel={button.label}
-          destructive={variant === 'dangerQuiet'}
+          confirmLabel={confirmLabel ?? button.label}
+          destructive={destructive}
           command={command}
           onConfirm={confirm}
           onClose={() => setAsking(false)}

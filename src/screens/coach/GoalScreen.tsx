@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DeleteGoal } from '../../components/coach/DeleteGoal';
 import { CapFields, TargetFields } from '../../components/coach/GoalFields';
 import { CommandButton } from '../../components/common/CommandButton';
+import { GuardedButton } from '../../components/common/GuardedButton';
 import { Screen } from '../../components/common/Screen';
 import { SegmentedField } from '../../components/form/SegmentedField';
-import { useGoalForm } from '../../hooks/coach/useGoalForm';
+import { useGoalDeletion, useGoalForm } from '../../hooks/coach/useGoalForm';
 import type { ScreenProps } from '../../navigation/types';
 import { GOAL_KINDS } from '../../utils/coach';
 
@@ -16,6 +16,7 @@ export function GoalScreen({
   const { t } = useTranslation();
   const { id } = route.params;
   const form = useGoalForm(route.params, navigation.goBack);
+  const deletion = useGoalDeletion();
   return (
     <Screen
       title={t(id ? 'goals.edit' : 'goals.new')}
@@ -43,7 +44,17 @@ export function GoalScreen({
       ) : (
         <TargetFields form={form} />
       )}
-      {id && <DeleteGoal id={id} onDeleted={navigation.goBack} />}
+      {id && (
+        <GuardedButton
+          label={t('goals.delete')}
+          question={t('goals.delete')}
+          consequence={t('goals.deleteMessage')}
+          confirmLabel={t('goals.deleteSubmit')}
+          command={deletion}
+          request={{ params: { id } }}
+          onDone={navigation.goBack}
+        />
+      )}
     </Screen>
   );
 }
