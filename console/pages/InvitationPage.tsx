@@ -12,7 +12,7 @@ import { useWords } from '../hooks/useWords';
 
 export function InvitationPage({ token }: { token: string }): ReactNode {
   const t = useWords();
-  const { invitee, spent, busy, accept, leave } = useInvitation(token);
+  const { invitee, spent, passkey, leave } = useInvitation(token);
   useDocumentTitle(t('invitation.name'));
   return (
     <Doorway>
@@ -38,8 +38,8 @@ export function InvitationPage({ token }: { token: string }): ReactNode {
               <Button
                 label={t('invitation.action')}
                 icon={Fingerprint}
-                busy={busy}
-                onPress={accept}
+                busy={passkey.busy}
+                onPress={passkey.create}
               />
             </HeroCard>
           )}

@@ -1,10 +1,9 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactNode } from 'react';
 import type { Card } from '@galet/contract/api';
-import { RowGroup } from '../../../src/components/common/Card';
 import { GuardedButton } from '../../../src/components/common/GuardedButton';
 import { ListRow } from '../../../src/components/common/ListRow';
-import { Section } from '../../../src/components/common/Section';
+import { RowSection } from '../../../src/components/common/Section';
 import type { Tone } from '../../../src/theme/tokens';
 import { useCardBlock } from '../../hooks/useCustomer';
 import { useWords } from '../../hooks/useWords';
@@ -54,13 +53,11 @@ export function CustomerCards({ cards, onBlocked }: Props): ReactNode {
   const t = useWords();
   return (
     cards.length > 0 && (
-      <Section title={t('translation:tabs.Cards')}>
-        <RowGroup>
-          {cards.map(card => (
-            <CardRow key={card.id} card={card} onBlocked={onBlocked} />
-          ))}
-        </RowGroup>
-      </Section>
+      <RowSection title={t('translation:tabs.Cards')}>
+        {cards.map(card => (
+          <CardRow key={card.id} card={card} onBlocked={onBlocked} />
+        ))}
+      </RowSection>
     )
   );
 }

@@ -11,7 +11,7 @@ import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { Appear } from '../common/Appear';
 import { RowGroup } from '../common/Card';
 import { ListRow } from '../common/ListRow';
-import { Section } from '../common/Section';
+import { RowSection } from '../common/Section';
 import { CardFace } from './CardFace';
 import { BlockSwitch, UseSwitch } from './CardSwitches';
 import { DetailsCountdown } from './DetailsCountdown';
@@ -72,13 +72,11 @@ export function CardInUse({ card }: { card: Card }): ReactNode {
           }
         />
       </RowGroup>
-      <Section title={t('cards.uses.title')}>
-        <RowGroup>
-          <UseSwitch card={card} use="online" />
-          <UseSwitch card={card} use="contactless" />
-          <UseSwitch card={card} use="abroad" />
-        </RowGroup>
-      </Section>
+      <RowSection title={t('cards.uses.title')}>
+        <UseSwitch card={card} use="online" />
+        <UseSwitch card={card} use="contactless" />
+        <UseSwitch card={card} use="abroad" />
+      </RowSection>
     </>
   );
 }

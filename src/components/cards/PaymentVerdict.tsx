@@ -1,9 +1,9 @@
 import Clock from 'lucide-react-native/icons/clock';
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PaymentCheck, PaymentQuestion } from '@galet/contract/api';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { useFormat } from '../../hooks/common/useFormat';
-import { announce } from '../../utils/toast';
 import { DetailRows } from '../common/DetailRows';
 import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
@@ -21,7 +21,7 @@ export function PaymentVerdict({ check, question }: Props): ReactNode {
   const { amount, currency } = question;
   const verdict = t(check.approved ? 'paymentCheck.yes' : 'paymentCheck.no');
 
-  useEffect(() => announce(verdict), [verdict]);
+  useAnnouncement(verdict);
 
   return (
     <>

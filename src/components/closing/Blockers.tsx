@@ -2,9 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import type { Blocker } from '@galet/contract/api';
 import { useOpenLink } from '../../hooks/navigation/useOpenLink';
-import { RowGroup } from '../common/Card';
 import { ListRow } from '../common/ListRow';
-import { Section } from '../common/Section';
+import { RowSection } from '../common/Section';
 
 interface Props {
   title: string;
@@ -15,19 +14,17 @@ export function Blockers({ title, blockers }: Props): ReactNode {
   const openLink = useOpenLink();
   return (
     blockers.length > 0 && (
-      <Section title={title}>
-        <RowGroup>
-          {blockers.map(({ code, message, link }) => (
-            <ListRow
-              key={code}
-              icon={CircleAlert}
-              tone="warning"
-              title={message}
-              onPress={() => openLink(link)}
-            />
-          ))}
-        </RowGroup>
-      </Section>
+      <RowSection title={title}>
+        {blockers.map(({ code, message, link }) => (
+          <ListRow
+            key={code}
+            icon={CircleAlert}
+            tone="warning"
+            title={message}
+            onPress={() => openLink(link)}
+          />
+        ))}
+      </RowSection>
     )
   );
 }

@@ -12,7 +12,7 @@ import { DetailRows } from '../common/DetailRows';
 import { HeroCard } from '../common/HeroCard';
 import { IconTile } from '../common/IconTile';
 import { Row } from '../common/Layout';
-import { MenuEntry } from '../common/MenuSection';
+import { MenuEntry } from '../common/MenuEntry';
 import { Text } from '../common/Text';
 import { TickList } from '../common/TickList';
 

@@ -5,6 +5,7 @@ import { formatIban } from '@galet/contract/format';
 import { useFormat } from '../../hooks/common/useFormat';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { usePayees } from '../../hooks/payees/usePayees';
+import { shownName } from '../../utils/payees';
 import { Button } from '../common/Button';
 import { ChoiceList } from '../common/ChoiceList';
 import { Notice } from '../common/Notice';
@@ -35,10 +36,10 @@ export function PayoutChoice({ cents, payeeId, onChange }: Props): ReactNode {
           ) : (
             <ChoiceList
               label={title}
-              choices={items.map(({ id, name, iban }) => ({
-                value: id,
-                label: name,
-                caption: formatIban(iban),
+              choices={items.map(payee => ({
+                value: payee.id,
+                label: shownName(payee),
+                caption: formatIban(payee.iban),
               }))}
               value={payeeId}
               onChange={onChange}

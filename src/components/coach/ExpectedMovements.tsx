@@ -4,10 +4,9 @@ import type { ExpectedMovement, Forecast } from '@galet/contract/api';
 import type { Category } from '@galet/contract/categories';
 import { useFormat } from '../../hooks/common/useFormat';
 import { CATEGORY_LOOKS } from '../../theme/categories';
-import { RowGroup } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { Money } from '../common/Money';
-import { Section } from '../common/Section';
+import { RowSection } from '../common/Section';
 
 const LOOKS_LIKE: Record<ExpectedMovement['source'], Category> = {
   salary: 'income',
@@ -27,18 +26,16 @@ export function ExpectedMovements({
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <Section title={t('forecast.expected')}>
-      <RowGroup>
-        {expected.map(({ day, name, amountCents, source }, index) => (
-          <ListRow
-            key={index}
-            {...CATEGORY_LOOKS[LOOKS_LIKE[source]]}
-            title={name}
-            aside={<Money cents={amountCents} signed />}
-            caption={`${format.day(day, 'short')} · ${t(`forecast.source.${source}`)}`}
-          />
-        ))}
-      </RowGroup>
-    </Section>
+    <RowSection title={t('forecast.expected')}>
+      {expected.map(({ day, name, amountCents, source }, index) => (
+        <ListRow
+          key={index}
+          {...CATEGORY_LOOKS[LOOKS_LIKE[source]]}
+          title={name}
+          aside={<Money cents={amountCents} signed />}
+          caption={`${format.day(day, 'short')} · ${t(`forecast.source.${source}`)}`}
+        />
+      ))}
+    </RowSection>
   );
 }

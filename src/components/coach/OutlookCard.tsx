@@ -25,8 +25,6 @@ export function OutlookCard({ outlook }: { outlook: Outlook }): ReactNode {
           cents={Math.abs(leftToSpendCents)}
           variant="balance"
           color={leftToSpendCents < 0 ? 'danger' : 'text'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
         />
         <Text variant="small" color="secondary">
           {payday

@@ -5,10 +5,9 @@ import { sumOf } from '@galet/contract/money';
 import { useFormat } from '../../hooks/common/useFormat';
 import { useHiddenAmounts } from '../../hooks/common/useHiddenAmounts';
 import { CATEGORY_LOOKS } from '../../theme/categories';
-import { RowGroup } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { Money } from '../common/Money';
-import { Section } from '../common/Section';
+import { RowSection } from '../common/Section';
 import { Text } from '../common/Text';
 
 export function Subscriptions({
@@ -18,60 +17,56 @@ export function Subscriptions({
   const format = useFormat();
   const { mask } = useHiddenAmounts();
   return (
-    <Section title={t('forecast.subscriptions')}>
-      <RowGroup>
-        {subscriptions.map(
-          (
-            {
-              name,
-              category,
-              cadence,
-              amountCents,
-              yearlyCents,
-              previousAmountCents,
-              nextOn,
-            },
-            index,
-          ) => (
-            <ListRow
-              key={index}
-              {...CATEGORY_LOOKS[category]}
-              title={name}
-              aside={
-                <Text variant="button" tabular>
-                  {mask(
-                    t('forecast.perYear', {
-                      amount: format.money(yearlyCents),
-                    }),
-                  )}
-                </Text>
-              }
-              caption={mask(
-                t(`forecast.cadence.${cadence}`, {
-                  amount: format.euros(amountCents),
-                  day: format.day(nextOn, 'short'),
-                }),
-              )}
-            >
-              {previousAmountCents !== null && (
-                <Text variant="label" color="warning">
-                  {mask(
-                    t('forecast.priceRise', {
-                      amount: format.euros(previousAmountCents),
-                    }),
-                  )}
-                </Text>
-              )}
-            </ListRow>
-          ),
-        )}
-        <ListRow
-          title={t('forecast.yearlyTotal')}
-          aside={
-            <Money cents={sumOf(subscriptions, each => each.yearlyCents)} />
-          }
-        />
-      </RowGroup>
-    </Section>
+    <RowSection title={t('forecast.subscriptions')}>
+      {subscriptions.map(
+        (
+          {
+            name,
+            category,
+            cadence,
+            amountCents,
+            yearlyCents,
+            previousAmountCents,
+            nextOn,
+          },
+          index,
+        ) => (
+          <ListRow
+            key={index}
+            {...CATEGORY_LOOKS[category]}
+            title={name}
+            aside={
+              <Text variant="button" tabular>
+                {mask(
+                  t('forecast.perYear', {
+                    amount: format.money(yearlyCents),
+                  }),
+                )}
+              </Text>
+            }
+            caption={mask(
+              t(`forecast.cadence.${cadence}`, {
+                amount: format.euros(amountCents),
+                day: format.day(nextOn, 'short'),
+              }),
+            )}
+          >
+            {previousAmountCents !== null && (
+              <Text variant="label" color="warning">
+                {mask(
+                  t('forecast.priceRise', {
+                    amount: format.euros(previousAmountCents),
+                  }),
+                )}
+              </Text>
+            )}
+          </ListRow>
+        ),
+      )}
+      <ListRow
+        title={t('forecast.yearlyTotal')}
+        aside={<Money cents={sumOf(subscriptions, each => each.yearlyCents)} />}
+      />
+    </RowSection>
   );
 }

@@ -6,9 +6,8 @@ import { useFormat } from '../../hooks/common/useFormat';
 import { useHiddenAmounts } from '../../hooks/common/useHiddenAmounts';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { CATEGORY_LOOKS } from '../../theme/categories';
-import { RowGroup } from '../common/Card';
 import { ListRow } from '../common/ListRow';
-import { Section } from '../common/Section';
+import { RowSection } from '../common/Section';
 
 const SHOWN = 3;
 /** A cap would change nothing about these. */
@@ -34,28 +33,26 @@ export function SuggestedCaps({
   );
   return (
     uncapped.length > 0 && (
-      <Section title={t('goals.suggested')}>
-        <RowGroup>
-          {uncapped
-            .slice(0, SHOWN)
-            .map(({ category, amountCents, averageCents }) => (
-              <ListRow
-                key={category}
-                {...CATEGORY_LOOKS[category]}
-                title={t('goals.suggestion', {
-                  category: t(`categories.${category}`),
-                  amount: format.euros(amountCents),
-                })}
-                caption={mask(
-                  t('goals.average', { amount: format.euros(averageCents) }),
-                )}
-                onPress={() =>
-                  navigation.navigate('Goal', { category, amountCents })
-                }
-              />
-            ))}
-        </RowGroup>
-      </Section>
+      <RowSection title={t('goals.suggested')}>
+        {uncapped
+          .slice(0, SHOWN)
+          .map(({ category, amountCents, averageCents }) => (
+            <ListRow
+              key={category}
+              {...CATEGORY_LOOKS[category]}
+              title={t('goals.suggestion', {
+                category: t(`categories.${category}`),
+                amount: format.euros(amountCents),
+              })}
+              caption={mask(
+                t('goals.average', { amount: format.euros(averageCents) }),
+              )}
+              onPress={() =>
+                navigation.navigate('Goal', { category, amountCents })
+              }
+            />
+          ))}
+      </RowSection>
     )
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../theme/tokens';
+import { RowGroup } from './Card';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -28,6 +29,15 @@ export function Section({ title, action, children }: Props): ReactNode {
       </Row>
       {children}
     </Column>
+  );
+}
+
+/** A section that holds one card of rows. */
+export function RowSection({ children, ...section }: Props): ReactNode {
+  return (
+    <Section {...section}>
+      <RowGroup>{children}</RowGroup>
+    </Section>
   );
 }
 

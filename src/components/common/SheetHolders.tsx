@@ -14,6 +14,18 @@ interface Props {
 const SCRIM_OPACITY = 0.4;
 const UNREACHABLE = { accessible: false, focusable: false };
 
+/** Dims what lies behind. Keyboards and screen readers use the close button instead. */
+export function Scrim({ onPress }: { onPress(): void }): ReactNode {
+  return (
+    <Pressable
+      {...UNREACHABLE}
+      tabIndex={-1}
+      style={[StyleSheet.absoluteFill, styles.scrim]}
+      onPress={onPress}
+    />
+  );
+}
+
 export function Drawer({ onClose, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const still = useReducedMotion();
@@ -43,12 +55,7 @@ export function Drawer({ onClose, children }: Props): ReactNode {
 export function Dialog({ onClose, children }: Props): ReactNode {
   return (
     <Column fill align="center" justify="center">
-      <Pressable
-        {...UNREACHABLE}
-        tabIndex={-1}
-        style={[StyleSheet.absoluteFill, styles.scrim]}
-        onPress={onClose}
-      />
+      <Scrim onPress={onClose} />
       <View style={styles.dialog}>{children}</View>
     </Column>
   );

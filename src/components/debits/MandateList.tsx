@@ -6,8 +6,8 @@ import { useMandates } from '../../hooks/debits/useDebits';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { Avatar } from '../common/Avatar';
 import { ListRow } from '../common/ListRow';
-import { MenuSection } from '../common/MenuSection';
 import { RemoteView } from '../common/RemoteView';
+import { RowSection } from '../common/Section';
 import { Text } from '../common/Text';
 
 function MandateRow({ mandate }: { mandate: Mandate }): ReactNode {
@@ -38,11 +38,11 @@ export function MandateList(): ReactNode {
   return (
     <RemoteView remote={remote} skeleton={{ rows: 2 }}>
       {({ items }) => (
-        <MenuSection title={t('debits.mandates')}>
+        <RowSection title={t('debits.mandates')}>
           {items.map(mandate => (
             <MandateRow key={mandate.id} mandate={mandate} />
           ))}
-        </MenuSection>
+        </RowSection>
       )}
     </RemoteView>
   );

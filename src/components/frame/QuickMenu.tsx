@@ -1,13 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
-import { colors, sizes, spacing } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
 import { Appear } from '../common/Appear';
 import { RowGroup } from '../common/Card';
 import { ListRow } from '../common/ListRow';
+import { Scrim } from '../common/SheetHolders';
 import { Surface } from '../common/Surface';
 import { RaisedButton } from './RaisedButton';
 import { SHORTCUTS } from './shortcuts';
@@ -27,12 +28,7 @@ export function QuickMenu({ onClose }: { onClose(): void }): ReactNode {
       onRequestClose={onClose}
     >
       <Surface>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          style={[StyleSheet.absoluteFill, styles.scrim]}
-          onPress={onClose}
-        />
+        <Scrim onPress={onClose} />
         <View style={[styles.anchor, { bottom }]}>
           <Appear>
             <RowGroup>
@@ -58,7 +54,6 @@ export function QuickMenu({ onClose }: { onClose(): void }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  scrim: { backgroundColor: colors.scrim, opacity: 0.4 },
   anchor: {
     position: 'absolute',
     alignSelf: 'center',

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useIdentityPhotos } from '../../hooks/onboarding/useIdentityPhotos';
 import { Button } from '../common/Button';
 import { CommandButton } from '../common/CommandButton';
-import { Notice } from '../common/Notice';
 import { PhotoSlots } from './PhotoSlots';
 import { StepScreen, type StepProps } from './StepScreen';
 
@@ -42,14 +41,7 @@ export function DocumentsStep({ applying }: StepProps): ReactNode {
         </>
       }
     >
-      {reviewReason ? (
-        <Notice
-          tone="warning"
-          title={t('onboarding.documents.again')}
-          message={reviewReason}
-        />
-      ) : null}
-      <PhotoSlots capture={capture} />
+      <PhotoSlots capture={capture} reviewReason={reviewReason} />
     </StepScreen>
   );
 }

@@ -4,26 +4,25 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePasskeyStep } from '../../hooks/onboarding/usePasskeyStep';
-import { Button } from '../common/Button';
 import { RowGroup } from '../common/Card';
+import { CommandButton } from '../common/CommandButton';
 import { HeroCard } from '../common/HeroCard';
 import { ListRow } from '../common/ListRow';
 import { StepScreen, type StepProps } from './StepScreen';
 
 export function PasskeyStep({ applying }: StepProps): ReactNode {
   const { t } = useTranslation();
-  const { busy, offline, create } = usePasskeyStep(applying);
+  const creation = usePasskeyStep(applying);
   return (
     <StepScreen
       applying={applying}
       step="passkey"
       footer={
-        <Button
+        <CommandButton
+          command={creation}
           label={t('onboarding.passkey.create')}
           icon={Fingerprint}
-          busy={busy}
-          disabled={offline}
-          onPress={create}
+          onPress={creation.create}
         />
       }
     >

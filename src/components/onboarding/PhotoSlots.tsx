@@ -71,10 +71,21 @@ function Slot({ capture, kind }: Props & { kind: PhotoKind }): ReactNode {
   );
 }
 
-export function PhotoSlots({ capture }: Props): ReactNode {
+/** `reviewReason` says why a reviewer asked for new photos. */
+export function PhotoSlots({
+  capture,
+  reviewReason,
+}: Props & { reviewReason?: string | null }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
+      {reviewReason ? (
+        <Notice
+          tone="warning"
+          title={t('onboarding.documents.again')}
+          message={reviewReason}
+        />
+      ) : null}
       {capture.cameraDenied && <Notice message={t('photos.cameraDenied')} />}
       <Slot capture={capture} kind="idPhoto" />
       <Slot capture={capture} kind="selfie" />

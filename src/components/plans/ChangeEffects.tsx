@@ -7,9 +7,8 @@ import type { PlanOverview } from '@galet/contract/api';
 import { PLAN_NAMES, PLANS, type PlanCode } from '@galet/contract/plans';
 import { useFormat } from '../../hooks/common/useFormat';
 import { planMove } from '../../utils/plans';
-import { RowGroup } from '../common/Card';
 import { ListRow } from '../common/ListRow';
-import { Section } from '../common/Section';
+import { RowSection } from '../common/Section';
 
 interface Props {
   overview: PlanOverview;
@@ -23,52 +22,50 @@ export function ChangeEffects({ overview, plan }: Props): ReactNode {
     other => other.plan === plan,
   )?.loweredLimits;
   return (
-    <Section
+    <RowSection
       title={t('plan.change.effects', { day: format.day(overview.renewsOn) })}
     >
-      <RowGroup>
+      <ListRow
+        icon={CreditCard}
+        tone="indigo"
+        title={t('plan.change.cards', { plan: PLAN_NAMES[plan] })}
+        caption={t(
+          overview.plan === 'basic'
+            ? 'plan.change.physicalCard'
+            : 'plan.change.sameNumbers',
+        )}
+      />
+      {planMove(overview.plan, plan) === 'upgrade' && (
         <ListRow
-          icon={CreditCard}
-          tone="indigo"
-          title={t('plan.change.cards', { plan: PLAN_NAMES[plan] })}
+          icon={SlidersHorizontal}
+          tone="success"
+          title={t('plan.change.ceilings')}
+          caption={t('plan.change.ceilingsCaption')}
+        />
+      )}
+      {PLANS[overview.plan].insurance && !PLANS[plan].insurance && (
+        <ListRow
+          icon={UmbrellaOff}
+          tone="warning"
+          title={t('plan.change.coverEnds')}
+          caption={t('tiers.coverOptional')}
+        />
+      )}
+      {lowered?.map(({ last4, limit, fromCents, toCents }, index) => (
+        <ListRow
+          key={index}
+          icon={SlidersHorizontal}
+          tone="warning"
+          title={t('plan.change.lowered', {
+            limit: t(`limits.${limit}.label`),
+            amount: format.euros(toCents),
+          })}
           caption={t(
-            overview.plan === 'basic'
-              ? 'plan.change.physicalCard'
-              : 'plan.change.sameNumbers',
+            last4 ? 'plan.change.loweredOn' : 'plan.change.loweredOnOrdered',
+            { last4, amount: format.euros(fromCents) },
           )}
         />
-        {planMove(overview.plan, plan) === 'upgrade' && (
-          <ListRow
-            icon={SlidersHorizontal}
-            tone="success"
-            title={t('plan.change.ceilings')}
-            caption={t('plan.change.ceilingsCaption')}
-          />
-        )}
-        {PLANS[overview.plan].insurance && !PLANS[plan].insurance && (
-          <ListRow
-            icon={UmbrellaOff}
-            tone="warning"
-            title={t('plan.change.coverEnds')}
-            caption={t('tiers.coverOptional')}
-          />
-        )}
-        {lowered?.map(({ last4, limit, fromCents, toCents }, index) => (
-          <ListRow
-            key={index}
-            icon={SlidersHorizontal}
-            tone="warning"
-            title={t('plan.change.lowered', {
-              limit: t(`limits.${limit}.label`),
-              amount: format.euros(toCents),
-            })}
-            caption={t(
-              last4 ? 'plan.change.loweredOn' : 'plan.change.loweredOnOrdered',
-              { last4, amount: format.euros(fromCents) },
-            )}
-          />
-        ))}
-      </RowGroup>
-    </Section>
+      ))}
+    </RowSection>
   );
 }

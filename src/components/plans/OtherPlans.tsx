@@ -6,9 +6,8 @@ import { PLAN_NAMES, PLANS } from '@galet/contract/plans';
 import { useFormat } from '../../hooks/common/useFormat';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { planMove } from '../../utils/plans';
-import { RowGroup } from '../common/Card';
 import { ListRow } from '../common/ListRow';
-import { Section } from '../common/Section';
+import { RowSection } from '../common/Section';
 import { TierTile } from './TierTile';
 
 export function OtherPlans({
@@ -20,29 +19,27 @@ export function OtherPlans({
   const format = useFormat();
   const navigation = useAppNavigation();
   return (
-    <Section title={t('plan.change.title')}>
-      <RowGroup>
-        {overview.otherPlans.map(({ plan }) => (
-          <ListRow
-            key={plan}
-            leading={<TierTile plan={plan} />}
-            title={t(`plan.change.${planMove(overview.plan, plan)}`, {
-              plan: PLAN_NAMES[plan],
-            })}
-            caption={t('tiers.price', {
-              amount: format.euros(PLANS[plan].monthlyFeeCents),
-            })}
-            onPress={() => navigation.navigate('PlanChange', { plan })}
-          />
-        ))}
+    <RowSection title={t('plan.change.title')}>
+      {overview.otherPlans.map(({ plan }) => (
         <ListRow
-          icon={Scale}
-          tone="success"
-          title={t('worth.title')}
-          caption={t('worth.caption')}
-          onPress={() => navigation.navigate('PlanWorth')}
+          key={plan}
+          leading={<TierTile plan={plan} />}
+          title={t(`plan.change.${planMove(overview.plan, plan)}`, {
+            plan: PLAN_NAMES[plan],
+          })}
+          caption={t('tiers.price', {
+            amount: format.euros(PLANS[plan].monthlyFeeCents),
+          })}
+          onPress={() => navigation.navigate('PlanChange', { plan })}
         />
-      </RowGroup>
-    </Section>
+      ))}
+      <ListRow
+        icon={Scale}
+        tone="success"
+        title={t('worth.title')}
+        caption={t('worth.caption')}
+        onPress={() => navigation.navigate('PlanWorth')}
+      />
+    </RowSection>
   );
 }

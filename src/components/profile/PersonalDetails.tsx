@@ -9,7 +9,8 @@ import { useHome } from '../../hooks/home/useHome';
 import { Avatar } from '../common/Avatar';
 import { DetailRows } from '../common/DetailRows';
 import { Column } from '../common/Layout';
-import { MenuEntry, MenuSection } from '../common/MenuSection';
+import { MenuEntry } from '../common/MenuEntry';
+import { RowSection } from '../common/Section';
 import { Text } from '../common/Text';
 
 export function PersonalDetails({ user }: { user: User }): ReactNode {
@@ -38,14 +39,14 @@ export function PersonalDetails({ user }: { user: User }): ReactNode {
           },
         ]}
       />
-      <MenuSection title={t('profile.contact')}>
+      <RowSection title={t('profile.contact')}>
         <MenuEntry
           to="ChangePhone"
           icon={Smartphone}
           caption={user.displayPhone}
         />
         <MenuEntry to="ChangeAddress" icon={MapPin} caption={user.address} />
-      </MenuSection>
+      </RowSection>
     </>
   );
 }

@@ -38,14 +38,7 @@ export function PhotosStage({ recovering }: Props): ReactNode {
       }
     >
       <Text color="secondary">{t('onboarding.documents.intro')}</Text>
-      {reason ? (
-        <Notice
-          tone="warning"
-          title={t('onboarding.documents.again')}
-          message={reason}
-        />
-      ) : null}
-      <PhotoSlots capture={capture} />
+      <PhotoSlots capture={capture} reviewReason={reason} />
       <StartAgain onConfirm={() => recovering.setToken(null)} />
     </Screen>
   );

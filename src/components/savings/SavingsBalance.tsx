@@ -31,8 +31,7 @@ export function SavingsBalance({
           cents={account.balanceCents}
           variant="balance"
           color="onDark"
-          numberOfLines={1}
-          adjustsFontSizeToFit
+
           testID="savings-balance"
         />
       </Column>

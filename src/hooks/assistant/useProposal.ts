@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import type { Refusal } from '../../api/ApiClient';
 import { confirmAction, rejectAction } from '../../services/assistant';
 import { invalidate } from '../../services/invalidation';
-import { announce } from '../../utils/toast';
 import { useCommand, type Command } from '../data/useCommand';
 import { useAppDispatch } from '../data/useStore';
 
@@ -21,7 +20,6 @@ export function useProposal(): Proposal {
 
   function onRefusal({ message }: Refusal): boolean {
     setRefusal(message);
-    announce(message);
     // No event says that a card has expired.
     dispatch(invalidate(['assistant']));
     return true;

@@ -8,7 +8,6 @@ import {
   requestDeletion,
   withdrawClosing,
 } from '../../services/closing';
-import { announce } from '../../utils/toast';
 import { useCommand, type Command } from '../data/useCommand';
 import { useRemote, type Remote } from '../data/useRemote';
 
@@ -46,7 +45,6 @@ export function useDeletionRequest(): DeletionRequest {
     onRefusal({ message, blockers }) {
       if (blockers) {
         setRefusal(message);
-        announce(message);
         void deletion.refresh();
       }
       return blockers !== undefined;

@@ -12,7 +12,7 @@ import { sendConfirmed } from '../../services/confirmation';
 import type { Mutation } from '../../services/define';
 import { isUnanswered, retrying } from '../../services/unanswered';
 import { describeFailure } from '../../utils/failures';
-import { toast } from '../../utils/toast';
+import { announce, toast } from '../../utils/toast';
 import { usePasskeys } from '../session/usePasskeys';
 import { useOffline } from './useOffline';
 import { useReview, type Review } from './useReview';
@@ -88,6 +88,8 @@ export function useCommand<Name extends RouteName>(
         : options.showsUnanswered && isUnanswered(failure);
     if (failure && failure.kind !== 'abandoned' && !isShown) {
       toast.error(describeFailure(failure));
+    } else if (failure?.kind === 'refused') {
+      announce(failure.refusal.message);
     }
   }
 

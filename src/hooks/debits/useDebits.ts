@@ -21,7 +21,7 @@ import {
 import { useAppForm } from '../form/useAppForm';
 import { useSubmission, type Submission } from '../form/useSubmission';
 
-const schema = object({ cap: typedAmount({ optional: true }) });
+const SCHEMA = object({ cap: typedAmount({ optional: true }) });
 
 export function useMandates(): Remote<List<Mandate>> {
   return useRemote(listMandates, {});
@@ -60,7 +60,7 @@ export function useCreditorCap(
   const { t } = useTranslation();
   const format = useFormat();
   const form = useAppForm({
-    schema,
+    schema: SCHEMA,
     defaultValues: { cap: capCents === null ? '' : format.typed(capCents) },
   });
   return useSubmission(form, setCreditorRule, {

@@ -25,7 +25,7 @@ import { useAppForm, type AppForm } from '../form/useAppForm';
 
 export type AccountKind = 'current' | 'savings';
 
-const requestSchema = object({
+const REQUEST_SCHEMA = object({
   amount: typedAmount({ maxCents: TERMS.maxAmountCents - 1 }),
   label: optionalText(TERMS.labelMaxLength),
 });
@@ -40,7 +40,7 @@ export function usePaymentRequestForm({
 }: PaymentRequest = {}): AppForm<Record<'amount' | 'label', string>> {
   const format = useFormat();
   return useAppForm({
-    schema: requestSchema,
+    schema: REQUEST_SCHEMA,
     defaultValues: {
       amount: amountCents ? format.typed(amountCents) : '',
       label,

@@ -11,7 +11,6 @@ import {
 import type { AnyObjectSchema } from 'yup';
 import type { Refusal } from '../../api/ApiClient';
 import { draftDiscarded, draftSaved } from '../../store/slices/cache';
-import { announce } from '../../utils/toast';
 import { useAppDispatch } from '../data/useStore';
 
 interface FormOptions<Values extends FieldValues> {
@@ -73,7 +72,6 @@ export function useAppForm<Values extends FieldValues>({
         return false;
       }
       form.setError(name, { message }, { shouldFocus: true });
-      announce(message);
       return true;
     },
     discardDraft() {

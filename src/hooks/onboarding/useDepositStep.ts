@@ -12,7 +12,7 @@ import { useAppForm } from '../form/useAppForm';
 import { useSubmission, type Submission } from '../form/useSubmission';
 import type { Applying } from './useApplication';
 
-const schema = object({
+const SCHEMA = object({
   amount: typedAmount({
     minCents: TERMS.depositMinCents,
     maxCents: TERMS.depositMaxCents,
@@ -31,7 +31,7 @@ export function useDepositStep(applying: Applying): DepositStep {
   const format = useFormat();
   const earlier = applying.remote.data?.deposit;
   const form = useAppForm({
-    schema,
+    schema: SCHEMA,
     defaultValues: { amount: earlier ? format.typed(earlier.amountCents) : '' },
     serverFields: { amountCents: 'amount' },
   });

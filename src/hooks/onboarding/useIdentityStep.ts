@@ -12,7 +12,7 @@ import { useAppForm } from '../form/useAppForm';
 import { useSubmission, type Submission } from '../form/useSubmission';
 import { IDENTITY_DRAFT, type Applying } from './useApplication';
 
-const schema = object({
+const SCHEMA = object({
   firstName: personName(),
   lastName: personName(),
   birthDate: typedDay(),
@@ -20,7 +20,7 @@ const schema = object({
   ...RESIDENCE_RULES,
   phone: requiredText(40),
 });
-type Values = InferType<typeof schema>;
+type Values = InferType<typeof SCHEMA>;
 
 const BLANK: Values = {
   firstName: '',
@@ -38,7 +38,7 @@ export function useIdentityStep(applying: Applying): Submission<Values> {
   const format = useFormat();
   const saved = applying.remote.data?.identity;
   const form = useAppForm<Values>({
-    schema,
+    schema: SCHEMA,
     draft: IDENTITY_DRAFT,
     defaultValues: saved
       ? {

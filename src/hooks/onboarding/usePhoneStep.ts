@@ -7,7 +7,7 @@ import { useAppForm } from '../form/useAppForm';
 import { useSubmission, type Submission } from '../form/useSubmission';
 import type { Applying } from './useApplication';
 
-const schema = object({ code: digits() });
+const SCHEMA = object({ code: digits() });
 
 interface PhoneStep extends Submission<{ code: string }> {
   resending: CommandState;
@@ -16,7 +16,7 @@ interface PhoneStep extends Submission<{ code: string }> {
 
 export function usePhoneStep(applying: Applying): PhoneStep {
   const { t } = useTranslation();
-  const form = useAppForm({ schema, defaultValues: { code: '' } });
+  const form = useAppForm({ schema: SCHEMA, defaultValues: { code: '' } });
   const proof = useSubmission(form, provePhone, {
     request: body => ({ body }),
     onDone: applying.advance,

@@ -9,7 +9,7 @@ import { useCommand, type CommandState } from '../data/useCommand';
 import { useAppForm } from '../form/useAppForm';
 import { useSubmission, type Submission } from '../form/useSubmission';
 
-const schema = object({
+const SCHEMA = object({
   name: requiredText(TERMS.nameMaxLength),
   iban: requiredText(100),
 });
@@ -23,7 +23,7 @@ export interface AddingPayee extends Submission<NewPayee> {
 export function useNewPayee(onDone: (payee: Payee) => void): AddingPayee {
   const { t } = useTranslation();
   const form = useAppForm({
-    schema,
+    schema: SCHEMA,
     draft: 'payee',
     defaultValues: { name: '', iban: '' },
   });

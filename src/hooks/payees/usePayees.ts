@@ -9,7 +9,7 @@ import { useRemote, type Remote } from '../data/useRemote';
 import { useAppForm } from '../form/useAppForm';
 import { useSubmission, type Submission } from '../form/useSubmission';
 
-const schema = object({ nickname: optionalText(TERMS.nameMaxLength) });
+const SCHEMA = object({ nickname: optionalText(TERMS.nameMaxLength) });
 
 export function usePayees(): Remote<List<Payee>> {
   return useRemote(listPayees, {});
@@ -21,7 +21,7 @@ export function usePayeeRenaming(
 ): Submission<{ nickname: string }> {
   const { t } = useTranslation();
   const form = useAppForm({
-    schema,
+    schema: SCHEMA,
     defaultValues: { nickname: nickname ?? '' },
   });
   return useSubmission(form, renamePayee, {

@@ -9,8 +9,8 @@ import { RECOVERY_CODE_RULE } from '../security/useSecurity';
 
 export type OnClaimed = (token: string) => Promise<void>;
 
-const codeSchema = object({ code: digits(), ...RECOVERY_CODE_RULE });
-const identitySchema = object({
+const CODE_SCHEMA = object({ code: digits(), ...RECOVERY_CODE_RULE });
+const IDENTITY_SCHEMA = object({
   code: digits(),
   firstName: personName(),
   lastName: personName(),
@@ -22,7 +22,7 @@ export function useCodeClaim(
   onClaimed: OnClaimed,
 ): Submission<Omit<CodeRecovery, 'phone'>> {
   const form = useAppForm({
-    schema: codeSchema,
+    schema: CODE_SCHEMA,
     defaultValues: { code: '', recoveryCode: '' },
   });
   return useSubmission(form, recoverByCode, {
@@ -36,7 +36,7 @@ export function useIdentityClaim(
   onClaimed: OnClaimed,
 ): Submission<Omit<IdentityRecovery, 'phone'>> {
   const form = useAppForm({
-    schema: identitySchema,
+    schema: IDENTITY_SCHEMA,
     defaultValues: { code: '', firstName: '', lastName: '', birthDate: '' },
   });
   return useSubmission(form, recoverByIdentity, {

@@ -6,15 +6,15 @@ import { digits, RESIDENCE_RULES } from '../../utils/validation';
 import { useAppForm } from '../form/useAppForm';
 import { useSubmission, type Submission } from '../form/useSubmission';
 
-const codeSchema = object({ code: digits() });
-const addressSchema = object(RESIDENCE_RULES);
+const CODE_SCHEMA = object({ code: digits() });
+const ADDRESS_SCHEMA = object(RESIDENCE_RULES);
 
 export function usePhoneChange(
   phone: string,
   onDone: () => void,
 ): Submission<{ code: string }> {
   const { t } = useTranslation();
-  const form = useAppForm({ schema: codeSchema, defaultValues: { code: '' } });
+  const form = useAppForm({ schema: CODE_SCHEMA, defaultValues: { code: '' } });
   return useSubmission(form, changePhone, {
     request: ({ code }) => ({ body: { phone, code } }),
     success: t('contact.phoneChanged'),
@@ -28,7 +28,7 @@ export function useAddressChange(
 ): Submission<Residence> {
   const { t } = useTranslation();
   const form = useAppForm({
-    schema: addressSchema,
+    schema: ADDRESS_SCHEMA,
     defaultValues: { street: '', postalCode: '', city: '', country },
     draft: 'address',
   });

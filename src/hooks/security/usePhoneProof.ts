@@ -6,7 +6,7 @@ import { requiredText } from '../../utils/validation';
 import { useAppForm } from '../form/useAppForm';
 import { useSubmission, type Submission } from '../form/useSubmission';
 
-const schema = object({ phone: requiredText(40) });
+const SCHEMA = object({ phone: requiredText(40) });
 
 /** Submitting texts a code to the number typed, the first time and each time after. */
 export interface PhoneProof extends Submission<{ phone: string }> {
@@ -19,7 +19,7 @@ export function usePhoneProof(purpose: keyof typeof textCode): PhoneProof {
   const { t } = useTranslation();
   const [textedTo, setTextedTo] = useState('');
   const form = useAppForm({
-    schema,
+    schema: SCHEMA,
     defaultValues: { phone: '' },
     draft: purpose === 'change' ? 'phone' : undefined,
   });

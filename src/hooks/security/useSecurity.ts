@@ -22,7 +22,7 @@ import {
 export type AccessKind = keyof typeof revokeAccess;
 
 export const RECOVERY_CODE_RULE = { recoveryCode: requiredText(60) };
-const schema = object(RECOVERY_CODE_RULE);
+const SCHEMA = object(RECOVERY_CODE_RULE);
 
 export function useSecurity(): Remote<Security> {
   return useRemote(getSecurity, {});
@@ -49,7 +49,10 @@ export function useEmergencyRelease(
   onDone: () => void,
 ): Submission<{ recoveryCode: string }> {
   const { t } = useTranslation();
-  const form = useAppForm({ schema, defaultValues: { recoveryCode: '' } });
+  const form = useAppForm({
+    schema: SCHEMA,
+    defaultValues: { recoveryCode: '' },
+  });
   return useSubmission(form, releaseEmergencyHold, {
     request: body => ({ body }),
     success: t('security.emergencyHold.released'),

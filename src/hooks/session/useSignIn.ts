@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import type { SignedIn } from '@galet/contract/api';
 import { finishSignIn, startSignIn } from '../../services/auth';
-import { announce } from '../../utils/toast';
 import { useCommand } from '../data/useCommand';
 import { usePasskeys } from './usePasskeys';
 
@@ -23,7 +22,6 @@ export function useSignIn(
 
   function onRefusal({ message }: { message: string }): boolean {
     setRefusal(message);
-    announce(message);
     return true;
   }
   const start = useCommand(startSignIn, { onRefusal });

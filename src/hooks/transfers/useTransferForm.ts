@@ -36,7 +36,7 @@ const BLANK: TransferValues = {
   endDate: '',
 };
 
-const schema = object({
+const SCHEMA = object({
   payeeId: textRule(id => !id && i18n.t('transfer.choosePayee')),
   amount: typedAmount(),
   label: optionalText(TERMS.labelMaxLength),
@@ -66,7 +66,7 @@ export function useTransferForm(
   const navigation = useAppNavigation();
   const format = useFormat();
   const form = useAppForm({
-    schema,
+    schema: SCHEMA,
     defaultValues: BLANK,
     draft: TRANSFER_DRAFT,
     serverFields: { amountCents: 'amount' },

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TERMS } from '@galet/contract/terms';
 import { Blockers } from '../../components/closing/Blockers';
-import { RowGroup } from '../../components/common/Card';
 import { CommandButton } from '../../components/common/CommandButton';
 import { DetailRows } from '../../components/common/DetailRows';
 import { HeroCard } from '../../components/common/HeroCard';
@@ -14,7 +13,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { Notice } from '../../components/common/Notice';
 import { RemoteView } from '../../components/common/RemoteView';
 import { Screen } from '../../components/common/Screen';
-import { Section } from '../../components/common/Section';
+import { RowSection } from '../../components/common/Section';
 import { useDeletionRequest } from '../../hooks/closing/useClosing';
 import { useFormat } from '../../hooks/common/useFormat';
 
@@ -70,21 +69,19 @@ export function DeletionScreen(): ReactNode {
           ) : (
             <>
               <Blockers title={t('deletion.blockers')} blockers={blockers} />
-              <Section title={t('deletion.whatGoes')}>
-                <RowGroup>
-                  <ListRow
-                    icon={Eraser}
-                    title={t('deletion.atOnce')}
-                    caption={t('deletion.atOnceCaption')}
-                  />
-                  <ListRow
-                    icon={Archive}
-                    tone="stone"
-                    title={t('deletion.later', { years: TERMS.retentionYears })}
-                    caption={t('deletion.laterCaption')}
-                  />
-                </RowGroup>
-              </Section>
+              <RowSection title={t('deletion.whatGoes')}>
+                <ListRow
+                  icon={Eraser}
+                  title={t('deletion.atOnce')}
+                  caption={t('deletion.atOnceCaption')}
+                />
+                <ListRow
+                  icon={Archive}
+                  tone="stone"
+                  title={t('deletion.later', { years: TERMS.retentionYears })}
+                  caption={t('deletion.laterCaption')}
+                />
+              </RowSection>
             </>
           )
         }

@@ -7,9 +7,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TERMS } from '@galet/contract/terms';
 import { RowGroup } from '../../components/common/Card';
-import { MenuEntry, MenuSection } from '../../components/common/MenuSection';
+import { MenuEntry } from '../../components/common/MenuEntry';
 import { RemoteView } from '../../components/common/RemoteView';
 import { Screen } from '../../components/common/Screen';
+import { RowSection } from '../../components/common/Section';
 import { SwitchRow } from '../../components/common/SwitchRow';
 import { useAlertSettings } from '../../hooks/alerts/useAlertSettings';
 import { useFormat } from '../../hooks/common/useFormat';
@@ -51,9 +52,9 @@ export function CoachAlertsScreen(): ReactNode {
           </RowGroup>
         )}
       </RemoteView>
-      <MenuSection title={t('coach.alerts.onPhone')}>
+      <RowSection title={t('coach.alerts.onPhone')}>
         <MenuEntry to="Notifications" icon={Bell} />
-      </MenuSection>
+      </RowSection>
     </Screen>
   );
 }

@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { GoalRow } from '../../components/coach/GoalRow';
 import { SuggestedCaps } from '../../components/coach/SuggestedCaps';
 import { Button } from '../../components/common/Button';
-import { RowGroup } from '../../components/common/Card';
 import { HeroCard } from '../../components/common/HeroCard';
 import { RemoteView } from '../../components/common/RemoteView';
 import { Screen } from '../../components/common/Screen';
-import { Section } from '../../components/common/Section';
+import { RowSection } from '../../components/common/Section';
 import { useGoals } from '../../hooks/coach/useCoach';
 import type { ScreenProps } from '../../navigation/types';
 import { GOAL_KINDS } from '../../utils/coach';
@@ -44,13 +43,11 @@ export function GoalsScreen({ navigation }: ScreenProps<'Goals'>): ReactNode {
               const ofKind = goals.items.filter(goal => goal.kind === kind);
               return (
                 ofKind.length > 0 && (
-                  <Section key={kind} title={t(`goals.list.${kind}`)}>
-                    <RowGroup>
-                      {ofKind.map(goal => (
-                        <GoalRow key={goal.id} goal={goal} />
-                      ))}
-                    </RowGroup>
-                  </Section>
+                  <RowSection key={kind} title={t(`goals.list.${kind}`)}>
+                    {ofKind.map(goal => (
+                      <GoalRow key={goal.id} goal={goal} />
+                    ))}
+                  </RowSection>
                 )
               );
             })}

@@ -13,7 +13,8 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/common/Avatar';
 import { RowGroup } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
-import { MenuEntry, MenuSection } from '../../components/common/MenuSection';
+import { MenuEntry } from '../../components/common/MenuEntry';
+import { RowSection } from '../../components/common/Section';
 import { TabScreen } from '../../components/common/TabScreen';
 import { useHome } from '../../hooks/home/useHome';
 import { useProfile } from '../../hooks/profile/useProfile';
@@ -34,22 +35,22 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactNode {
           onPress={() => navigation.navigate('Profile')}
         />
       </RowGroup>
-      <MenuSection title={t('more.payments')}>
+      <RowSection title={t('more.payments')}>
         <MenuEntry to="Payees" icon={Users} />
         <MenuEntry to="Upcoming" icon={CalendarClock} tone="orange" />
         <MenuEntry to="Debits" icon={Repeat} tone="violet" />
         <MenuEntry to="Receive" icon={ArrowDownLeft} tone="success" />
-      </MenuSection>
-      <MenuSection title={t('more.account')}>
+      </RowSection>
+      <RowSection title={t('more.account')}>
         <MenuEntry to="Savings" icon={PiggyBank} tone="teal" />
         <MenuEntry to="Plan" icon={Gem} tone="indigo" />
         <MenuEntry to="Statements" icon={FileText} tone="sky" />
         <MenuEntry to="Security" icon={ShieldCheck} tone="success" />
-      </MenuSection>
-      <MenuSection title={t('more.help')}>
+      </RowSection>
+      <RowSection title={t('more.help')}>
         <MenuEntry to="Assistant" icon={Sparkles} tone="violet" />
         <MenuEntry to="Support" icon={LifeBuoy} tone="warning" />
-      </MenuSection>
+      </RowSection>
     </TabScreen>
   );
 }

@@ -8,9 +8,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { ListRow } from '../../components/common/ListRow';
-import { MenuEntry, MenuSection } from '../../components/common/MenuSection';
+import { MenuEntry } from '../../components/common/MenuEntry';
 import { RemoteView } from '../../components/common/RemoteView';
 import { Screen } from '../../components/common/Screen';
+import { RowSection } from '../../components/common/Section';
 import { LanguageRow } from '../../components/profile/LanguageRow';
 import { PersonalDetails } from '../../components/profile/PersonalDetails';
 import { useDataExport, useProfile } from '../../hooks/profile/useProfile';
@@ -26,12 +27,12 @@ export function ProfileScreen(): ReactNode {
       <RemoteView remote={remote} skeleton={{ blocks: [108, 146], rows: 2 }}>
         {user => <PersonalDetails user={user} />}
       </RemoteView>
-      <MenuSection title={t('profile.settings')}>
+      <RowSection title={t('profile.settings')}>
         <MenuEntry to="Notifications" icon={Bell} tone="orange" />
         <LanguageRow />
         <MenuEntry to="Security" icon={ShieldCheck} tone="success" />
-      </MenuSection>
-      <MenuSection title={t('profile.data')}>
+      </RowSection>
+      <RowSection title={t('profile.data')}>
         <ListRow
           icon={Download}
           tone="sky"
@@ -42,7 +43,7 @@ export function ProfileScreen(): ReactNode {
         />
         <MenuEntry to="Closing" icon={CircleX} tone="neutral" />
         <MenuEntry to="Deletion" icon={Trash} tone="danger" />
-      </MenuSection>
+      </RowSection>
       <Button
         label={t('profile.signOut')}
         icon={LogOut}

@@ -4,9 +4,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/common/ListRow';
-import { MenuEntry, MenuSection } from '../../components/common/MenuSection';
+import { MenuEntry } from '../../components/common/MenuEntry';
 import { RemoteView } from '../../components/common/RemoteView';
 import { Screen } from '../../components/common/Screen';
+import { RowSection } from '../../components/common/Section';
 import { AccessRow } from '../../components/security/AccessRow';
 import { Holds } from '../../components/security/Holds';
 import { SafetyCodeRow } from '../../components/security/SafetyCodeRow';
@@ -22,11 +23,11 @@ export function SecurityScreen(): ReactNode {
         {security => (
           <>
             <Holds security={security} />
-            <MenuSection title={t('security.ifLost')}>
+            <RowSection title={t('security.ifLost')}>
               <SafetyCodeRow kind="recoveryCode" security={security} />
               <SafetyCodeRow kind="emergencyCode" security={security} />
-            </MenuSection>
-            <MenuSection title={t('security.passkeys.title')}>
+            </RowSection>
+            <RowSection title={t('security.passkeys.title')}>
               {security.passkeys.map(access => (
                 <AccessRow
                   key={access.id}
@@ -42,8 +43,8 @@ export function SecurityScreen(): ReactNode {
                 disabled={extra.offline}
                 onPress={extra.create}
               />
-            </MenuSection>
-            <MenuSection title={t('security.devices.title')}>
+            </RowSection>
+            <RowSection title={t('security.devices.title')}>
               {security.devices.map(access => (
                 <AccessRow
                   key={access.id}
@@ -52,11 +53,11 @@ export function SecurityScreen(): ReactNode {
                   revocable={!access.current}
                 />
               ))}
-            </MenuSection>
-            <MenuSection title={t('profile.contact')}>
+            </RowSection>
+            <RowSection title={t('profile.contact')}>
               <MenuEntry to="ChangePhone" icon={Phone} />
               <MenuEntry to="ChangeAddress" icon={MapPin} />
-            </MenuSection>
+            </RowSection>
           </>
         )}
       </RemoteView>

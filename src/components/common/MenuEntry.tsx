@@ -4,22 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import type { Namespaces } from '../../i18n';
 import type { Tone } from '../../theme/tokens';
-import { RowGroup } from './Card';
 import { ListRow } from './ListRow';
-import { Section } from './Section';
 
-export function MenuSection(props: {
-  title: string;
-  children: ReactNode;
-}): ReactNode {
-  return (
-    <Section title={props.title}>
-      <RowGroup>{props.children}</RowGroup>
-    </Section>
-  );
-}
-
-interface EntryProps {
+interface Props {
   to: keyof Namespaces['translation']['menu'];
   icon: LucideIcon;
   tone?: Tone;
@@ -27,7 +14,7 @@ interface EntryProps {
 }
 
 /** A row that opens a screen, named after it. */
-export function MenuEntry({ to, ...row }: EntryProps): ReactNode {
+export function MenuEntry({ to, ...row }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
