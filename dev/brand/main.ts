@@ -1,6 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import sharp from 'sharp';
+import { colors, tierGradients } from '../../src/theme/tokens';
 import {
   androidColors,
   androidGradient,
@@ -13,11 +14,8 @@ import {
 const ANDROID = 'android/app/src/main/res';
 const IOS = 'ios/Galet/Images.xcassets';
 
-// As in the app's theme, whose React Native types clash with Node's if imported here.
-const primary = '#1E5BAC';
-const page = '#F5F7FF';
-const onDark = '#FFFFFF';
-const ground = ['#2F6FD0', primary] as const;
+const { primary, page, onDark } = colors;
+const ground = tierGradients.basic;
 
 const appIcon = svg({ canvas: 1024, size: 680, color: onDark }, ground);
 const launchMark = svg({ canvas: 288, size: 288, color: primary });

@@ -1,4 +1,3 @@
-import type { TextStyle } from 'react-native';
 import type { PlanCode } from '@galet/contract/plans';
 
 export const colors = {
@@ -122,7 +121,7 @@ export const type = {
   label: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 18 },
   small: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
-} as const satisfies Record<string, TextStyle>;
+} as const;
 export type TypeVariant = keyof typeof type;
 
 export const motion = {

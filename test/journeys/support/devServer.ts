@@ -1,19 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { createScratchDatabase } from '../../support/scratchDatabase';
+import { createScratchDatabase } from '../../../dev/database';
+import { freePort } from '../../../dev/freePort';
 
 /** A Tuesday, 10:00 in Paris. */
 const START = '2027-01-12T09:00:00Z';
-
-async function freePort() {
-  const probe = createServer().listen(0, 'localhost');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
 
 /** What `npm run dev` starts, on a database and a port of its own. */
 export async function startDevServer(flags = ['--empty', '--now', START]) {

@@ -1,1 +1,0 @@
-export { createScratchDatabase } from '../../dev/database';
