@@ -1,24 +1,23 @@
 import { useState, type ReactNode } from 'react';
-import type { RouteName } from '@galet/contract/api';
-import type { Command } from '../../hooks/data/useCommand';
+import type { CommandState, Outcome } from '../../hooks/data/useCommand';
 import { Button, type ButtonProps } from './Button';
 import { ConfirmSheet } from './ConfirmSheet';
 
-interface Props<Name extends RouteName> extends Omit<ButtonProps, 'onPress'> {
+interface Props<Request> extends Omit<ButtonProps, 'onPress'> {
   question: string;
   consequence: string;
   /** By default, the button's own. */
   confirmLabel?: string;
   destructive?: boolean;
-  command: Command<Name>;
-  request: NoInfer<Parameters<Command<Name>['run']>[0]>;
+  command: CommandState & { run(request: Request): Promise<Outcome<unknown>> };
+  request: NoInfer<Request>;
   onDone?(): void;
   /** Asked along with the question. */
   children?: ReactNode;
 }
 
 /** Runs a command that cannot be taken back, after a question. */
-export function GuardedButton<Name extends RouteName>({
+export function GuardedButton<Request>({
   question,
   consequence,
   command,
@@ -29,7 +28,7 @@ export function GuardedButton<Name extends RouteName>({
   confirmLabel,
   destructive = variant === 'dangerQuiet',
   ...button
-}: Props<Name>): ReactNode {
+}: Props<Request>): ReactNode {
   const [asking, setAsking] = useState(false);
 
   async function confirm(): Promise<void> {
