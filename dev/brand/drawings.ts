@@ -1,7 +1,7 @@
 import { MARK_PATHS, MARK_SIZE } from '@galet/contract/mark';
 
 /** The mark, `size` wide, in the middle of a square `canvas`. */
-export interface Placement {
+interface Placement {
   canvas: number;
   size: number;
   color: string;

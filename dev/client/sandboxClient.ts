@@ -1,4 +1,4 @@
-export interface SandboxClient {
+interface SandboxClient {
   get<Answer>(path: string): Promise<Answer>;
   post<Answer = void>(path: string, body?: object): Promise<Answer>;
 }

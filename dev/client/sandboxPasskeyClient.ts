@@ -4,7 +4,7 @@ import { createSandboxClient } from './sandboxClient';
 
 export type PasskeyAnswer = 'approve' | 'cancel' | 'sign_wrongly';
 
-export interface PasskeyHolder {
+interface PasskeyHolder {
   answer: PasskeyAnswer;
   /** Who signs in; by default whoever made a passkey last. */
   userId?: string;

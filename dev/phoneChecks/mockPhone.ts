@@ -6,7 +6,7 @@ interface ViewNode {
   children: ViewNode[];
 }
 
-export interface MockPhone {
+interface MockPhone {
   /** What React Native's native half puts in the engine before the bundle runs. */
   globals: object;
   errors: string[];

@@ -10,7 +10,7 @@ import { isUnanswered } from './unanswered';
 /** Leaves the user half a minute for the prompt itself. */
 const CHALLENGE_FRESH_MS = TERMS.confirmationMinutes * 60_000 - 30_000;
 
-export interface ConfirmationSteps<Data> {
+interface ConfirmationSteps<Data> {
   /** Always the same request, under the same idempotency key. */
   send(assertion?: Assertion): Promise<ApiResult<Data>>;
   sign(options: AssertionOptions): Promise<Assertion | null>;

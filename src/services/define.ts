@@ -7,7 +7,7 @@ import type { AppThunk } from '../store/types';
 import { bankApi, EVERYTHING, type Caller, type Extras } from './bankApi';
 import { sendChange } from './invalidation';
 
-export type PagedRouteName = {
+type PagedRouteName = {
   [Name in RouteName]: Answer<Name> extends List<unknown> ? Name : never;
 }[RouteName];
 

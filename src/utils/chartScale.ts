@@ -1,4 +1,4 @@
-export interface ChartScale {
+interface ChartScale {
   /** Round amounts that take in zero and every value, lowest first. */
   ticks: number[];
   yOf(cents: number): number;

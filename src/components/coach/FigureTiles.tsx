@@ -6,7 +6,7 @@ import { Column, Row } from '../common/Layout';
 import { Money } from '../common/Money';
 import { Text } from '../common/Text';
 
-export interface Figure {
+interface Figure {
   label: string;
   cents: number;
   icon: LucideIcon;

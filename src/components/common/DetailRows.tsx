@@ -4,7 +4,7 @@ import { spacing } from '../../theme/tokens';
 import { RowGroup } from './Card';
 import { Text } from './Text';
 
-export interface Detail {
+interface Detail {
   label: string;
   /** A row with no value is left out. */
   value: string | ReactElement | null | undefined | false;

@@ -9,7 +9,7 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-export interface ScreenFrameProps extends FrameProps {
+interface ScreenFrameProps extends FrameProps {
   title: string;
   /** In place of leaving the screen, for the arrow and for Android's Back. */
   onBack?(): void;

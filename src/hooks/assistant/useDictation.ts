@@ -4,7 +4,7 @@ import { useDevice } from '../common/useDevice';
 import { useLanguage } from '../common/useLanguage';
 import { useActivity } from '../session/useActivity';
 
-export interface Dictating {
+interface Dictating {
   state: DictationEnd | 'listening';
   /** What is heard goes after `typed`. */
   start(typed: string): void;

@@ -6,7 +6,7 @@ import { fetchCardSecrets } from '../../services/cards';
 import { useCommand, type CommandState } from '../data/useCommand';
 import { useCovered } from '../session/useCovered';
 
-export interface CardDetails {
+interface CardDetails {
   command: CommandState;
   secrets: CardSecrets | undefined;
   secondsLeft: number;

@@ -10,7 +10,7 @@ import { useDebounced } from '../common/useDebounced';
 import { useRemote, type Remote } from '../data/useRemote';
 import { useAppForm } from '../form/useAppForm';
 
-export interface TypedQuestion extends Omit<PaymentQuestion, 'amount'> {
+interface TypedQuestion extends Omit<PaymentQuestion, 'amount'> {
   amount: string;
 }
 

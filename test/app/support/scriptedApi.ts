@@ -7,7 +7,7 @@ import type {
   StreamListener,
 } from '../../../src/api/ApiClient';
 
-export interface Call extends CallOptions {
+interface Call extends CallOptions {
   route: RouteName;
   parts: object;
 }

@@ -4,7 +4,7 @@ import type { Controls } from '../../../dev/preview/controls';
 
 type Name = string | RegExp;
 
-export async function expectAccessible(page: Page) {
+async function expectAccessible(page: Page) {
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate<axe.AxeResults>(
     `axe.run({ resultTypes: ['violations'] })`,
