@@ -82,3 +82,29 @@ test('no other transfer leaves until a lost request is known not to have paid', 
   await phone.sees('Transfer complete');
   expect((await bank.call(alex, 'GET /home')).balanceCents).toBe(400_00);
 });
+
+test('the assistant’s transfer waits for the same verdict', async ({
+  bank,
+  phone,
+  page,
+}) => {
+  await phone.signIn(await bank.openCustomer(WITH_500));
+  await sendAndLose(phone, 'request');
+  await page.route('/transfers/outcome', route =>
+    route.fulfill({ status: 500 }),
+  );
+  await phone.tap('Back');
+  await expect(phone.button('Check again')).toBeEnabled();
+  await phone.tap('Back');
+  await phone.tap('Assistant');
+  await phone.fill({ 'Your question': 'send 100 euros to Camille' });
+  await phone.tap('Send');
+  await phone.sees(/Its answer never reached this phone/);
+  await expect(phone.button('Confirm with passkey')).toBeHidden();
+
+  await page.unroute('/transfers/outcome');
+  await phone.tap('Close');
+  await phone.tap('Got it');
+  await phone.tap(/Waiting for confirmation/);
+  await expect(phone.button('Confirm with passkey')).toBeEnabled();
+});

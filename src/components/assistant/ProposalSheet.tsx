@@ -26,9 +26,9 @@ interface CardProps {
 
 function HeldSheet({
   card,
-  reason,
   onClose,
-}: CardProps & { reason: string }): ReactNode {
+  ...reason
+}: CardProps & { title?: string; message: string }): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -37,7 +37,7 @@ function HeldSheet({
       onClose={onClose}
       footer={<Button label={t('assistant.card.back')} onPress={onClose} />}
     >
-      <Notice tone="warning" message={reason} />
+      <Notice tone="warning" {...reason} />
     </Sheet>
   );
 }
@@ -108,13 +108,14 @@ export function ProposalSheet({ message, onClose }: Props): ReactNode {
     const reason = t('assistant.card.expired', {
       minutes: TERMS.actionCardMinutes,
     });
-    return <HeldSheet card={card} reason={reason} onClose={onClose} />;
+    return <HeldSheet card={card} message={reason} onClose={onClose} />;
   }
   if (proposedAction?.type === 'transfer' && !doubt.isClear) {
     return (
       <HeldSheet
         card={card}
-        reason={t('transfer.doubt.message')}
+        title={t('transfer.doubt.title')}
+        message={t('transfer.doubt.message')}
         onClose={() => {
           onClose();
           doubt.ask();
