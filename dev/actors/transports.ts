@@ -51,7 +51,7 @@ export function overHttp(
 }
 
 /** A label for a made-up visitor, from the range kept for documentation. */
-export function madeUpAddress(): string {
+function madeUpAddress(): string {
   return `2001:db8::${randomInt(0xffff).toString(16)}:${randomInt(0xffff).toString(16)}`;
 }
 

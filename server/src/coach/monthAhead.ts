@@ -17,8 +17,6 @@ import { nameOf } from '../transactions/present';
 import { TITLES, type Title } from '../transactions/titles';
 import { scheduledTransfersOf } from '../transfers/orders';
 import { runsUntil } from '../transfers/schedule';
-import { EVERYDAY_DAYS } from './forecast/everyday';
-import { HABITS } from './forecast/evidence';
 import {
   forecastMonth,
   HISTORY_DAYS,
@@ -51,7 +49,6 @@ async function historyOf(
              else coalesce(title in ('auto_saving', 'plan_fee'), false) end) as movement
       from transactions
       where account_id = ${accountId} and occurred_at >= ${instantOf(addDays(today, -HISTORY_DAYS))} and status <> 'failed'
-        and (day >= ${addDays(today, -EVERYDAY_DAYS)} or category <> all(${HABITS}))
       order by occurred_at
     ) past`.execute(db);
   return (rows[0]?.history ?? []).map(

@@ -4,7 +4,7 @@ import { addDays, weekdayOf } from '../time/days';
 import { dayOf, inParis, instantOf } from '../time/paris';
 import { publicHolidays } from './holidays';
 
-export const SUPPORT_HOURS: SupportStatus['hours'] = [
+const SUPPORT_HOURS: SupportStatus['hours'] = [
   ...[1, 2, 3, 4, 5].map(weekday => ({
     weekday,
     opens: '08:30',

@@ -53,7 +53,7 @@ export function readSchedule(request: NewTransfer, today: string): Schedule {
 }
 
 /** The run after `day`; null when there is none. The end date is inclusive. */
-export function runAfter(
+function runAfter(
   { recurrence, anchorDay, endDate }: TransferRow,
   day: string,
 ): string | null {

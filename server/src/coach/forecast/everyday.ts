@@ -4,7 +4,7 @@ import type { Series } from './evidence';
 import { groupBy, type Movement } from './movements';
 
 const WEEK = 7;
-export const EVERYDAY_DAYS = 17 * WEEK;
+const WINDOW_DAYS = 17 * WEEK;
 const USUAL_QUANTILE = 0.9;
 const ONE_OFF_FACTOR = 3;
 
@@ -13,7 +13,7 @@ export function everydaySpending(
   history: Movement[],
   series: Series[],
 ): (daysAhead: number) => number {
-  const days = Math.min(EVERYDAY_DAYS, history[0]?.daysAgo ?? EVERYDAY_DAYS);
+  const days = Math.min(WINDOW_DAYS, history[0]?.daysAgo ?? WINDOW_DAYS);
   const recurring = new Set(series.flatMap(({ movements }) => movements));
   const purchases = history.filter(
     movement =>

@@ -13,7 +13,7 @@ type Pricing = 'fixed' | 'steady' | 'varying';
 type Nature = 'contract' | 'transfer' | 'purchase' | 'habit';
 
 const CONTRACTS: Category[] = ['housing', 'bills', 'subscriptions'];
-export const HABITS: Category[] = ['groceries', 'restaurants', 'transport'];
+const HABITS: Category[] = ['groceries', 'restaurants', 'transport'];
 const STEADY_GAP = 0.15;
 const PRICE_SHARE = 0.5;
 export const WAGE_MIN_CENTS = 400_00;

@@ -2,14 +2,13 @@ import type { ExpectedMovement, Forecast, Outlook } from '@galet/contract/api';
 import { sum } from 'simple-statistics';
 import { addDays, daysBetween, lastDayOf, monthOf } from '../../time/days';
 import { commitmentsOf, subscriptionsOf, type Commitment } from './commitments';
-import { EVERYDAY_DAYS, everydaySpending } from './everyday';
-import { HABITS } from './evidence';
+import { everydaySpending } from './everyday';
 import type { Movement, PastMovement } from './movements';
 import { findSeries } from './series';
 
 export type { PastMovement };
 
-/** Long enough to see a yearly payment twice. Habits are read for `EVERYDAY_DAYS` only. */
+/** Long enough to see a yearly payment twice. */
 export const HISTORY_DAYS = 400;
 
 const LINE_DAYS = 30;
@@ -30,10 +29,7 @@ interface ForecastInput {
 
 export function forecastMonth(input: ForecastInput): Forecast {
   const { today, openedOn, known } = input;
-  const history = withAges(input.history, today).filter(
-    ({ category, daysAgo }) =>
-      daysAgo <= EVERYDAY_DAYS || !HABITS.includes(category),
-  );
+  const history = withAges(input.history, today);
   const series = findSeries(history);
   const lineEnd = addDays(today, LINE_DAYS);
   const commitments = commitmentsOf(series, known, today, lineEnd);
