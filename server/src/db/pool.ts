@@ -52,7 +52,7 @@ export function send(
 ): Promise<pg.QueryResult> {
   let name = statementNames.get(text);
   if (!name) {
-    name = `s${statementNames.size}`;
+    name = `${statementNames.size}_${/\w+/.exec(text)}`;
     statementNames.set(text, name);
   }
   return connection.query({ name, text, values: values as unknown[] });
