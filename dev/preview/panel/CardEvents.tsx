@@ -1,3 +1,4 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useState, type ReactNode } from 'react';
 import type {
   CardEvent,
@@ -53,7 +54,7 @@ export function CardEvents({
   }
 
   return (
-    <Group title="Card terminal" open>
+    <Group icon={CreditCard} title="Card terminal" open>
       <Menu
         label="Card"
         name="cardId"

@@ -1,3 +1,4 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import moment from 'moment';
 import type { ReactNode } from 'react';
 import { createFormat } from '../../../src/utils/format';
@@ -28,7 +29,7 @@ export function Clock({ now, customerId }: Props): ReactNode {
   }
 
   return (
-    <Group title={`Clock · ${format.instant(now)}`}>
+    <Group icon={CalendarClock} title={`Clock · ${format.instant(now)}`}>
       {UNITS.map(unit => (
         <Action key={unit} label={`+ 1 ${unit}`} run={() => advance(unit)} />
       ))}

@@ -1,3 +1,4 @@
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { controls } from '../controls';
@@ -24,8 +25,10 @@ function Groups({ world }: { world: World }): ReactNode {
     <>
       {applicants.length > 0 && <Applicants applicants={applicants} />}
       <Customers customers={customers} customer={customer} />
-      <Group title="Texts sent" open>
-        {world.texts.length === 0 && <p>None yet.</p>}
+      <Group icon={MessageSquare} title="Texts sent" open>
+        {world.texts.length === 0 && (
+          <p>Codes that the bank texts will show here.</p>
+        )}
         {world.texts.slice(0, TEXTS_SHOWN).map(({ to, text, sentAt }) => (
           <p key={sentAt + to}>
             <small>To {to}</small>

@@ -1,3 +1,5 @@
+import IdCard from 'lucide-react-native/icons/id-card';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { Fragment, type ReactNode } from 'react';
 import type { Decision } from '@galet/contract/api';
 import { PLAN_NAMES } from '@galet/contract/plans';
@@ -14,7 +16,7 @@ interface Props {
 
 export function Customers({ customers, customer }: Props): ReactNode {
   return (
-    <Group title="Customer" open>
+    <Group icon={UserRound} title="Customer" open>
       {customer ? (
         <>
           <Menu
@@ -30,6 +32,7 @@ export function Customers({ customers, customer }: Props): ReactNode {
           />
           <Action
             label="Sign in as them"
+            primary
             run={async () => {
               await launchAppAs(customer.id);
               return `Signed in as ${customer.name}.`;
@@ -55,7 +58,7 @@ export function Applicants({
   applicants: ListedCustomer[];
 }): ReactNode {
   return (
-    <Group title="Waiting for review" open>
+    <Group icon={IdCard} title="Waiting for review" open>
       {applicants.map(({ id, name }) => (
         <Fragment key={id}>
           <p>{name}</p>

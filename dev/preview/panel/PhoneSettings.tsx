@@ -1,3 +1,4 @@
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { controls, type Controls } from '../controls';
 import { tapNotification } from '../device/push';
@@ -27,7 +28,7 @@ const MENUS: [keyof Controls, string, Record<string, string>][] = [
 export function PhoneSettings(): ReactNode {
   const current = useSyncExternalStore(controls.subscribe, controls.get);
   return (
-    <Group title="Phone: network, passkey, permissions">
+    <Group icon={Smartphone} title="Phone: network, passkey, permissions">
       {MENUS.map(([name, label, options]) => (
         <Menu
           key={name}

@@ -1,3 +1,4 @@
+import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactNode } from 'react';
 import type { Credit } from '../../sandbox/schemas';
 import { sandbox } from '../sandbox';
@@ -8,7 +9,7 @@ export function Transfers({ iban }: { iban: string }): ReactNode {
     return { iban, name, label, amountCents: minorUnitsOf(amount) };
   }
   return (
-    <Group title="Other banks" open>
+    <Group icon={Landmark} title="Other banks" open>
       <Entry label="Salary, in euros" name="salary" defaultValue="2450" />
       <Action
         label="Receive a salary"

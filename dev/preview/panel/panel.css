@@ -1,4 +1,7 @@
 #panel {
+  --chevron: url('data:image/svg+xml,<svg xmlns="http://www.w3.org/2000/svg" width="16" height="16"><path d="m4 6 4 4 4-4" fill="none" stroke="%235b6472" stroke-width="1.5" stroke-linecap="round"/></svg>');
+  scrollbar-width: thin;
+
   & h2 {
     margin: 0;
     font: 20px/28px Figtree-Bold;
@@ -35,9 +38,38 @@
   }
 
   & summary {
-    padding: 12px 16px;
+    display: flex;
+    align-items: center;
+    gap: 12px;
+    padding: 10px 16px;
+    border-radius: 16px;
     font: 15px/20px Figtree-SemiBold;
     cursor: pointer;
+
+    & svg {
+      padding: 6px;
+      border-radius: 8px;
+      color: #1e5bac;
+      background: #eff6ff;
+    }
+
+    &::after {
+      content: var(--chevron);
+      height: 16px;
+      margin-left: auto;
+      line-height: 0;
+    }
+  }
+
+  & [open] summary::after {
+    rotate: 180deg;
+  }
+
+  & label select {
+    padding-right: 30px;
+    background: var(--chevron) no-repeat right 10px center;
+    text-overflow: ellipsis;
+    appearance: none;
   }
 
   & form {
@@ -89,6 +121,11 @@
 
     &:hover {
       background: #bfdbfe;
+    }
+
+    &.primary {
+      color: #fff;
+      background: #1e5bac;
     }
 
     &:disabled {

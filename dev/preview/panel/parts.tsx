@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import {
   createContext,
   useContext,
@@ -23,13 +24,17 @@ export function minorUnitsOf(typed = '', currency = 'EUR'): number {
 }
 
 export function Group(props: {
+  icon: LucideIcon;
   title: string;
   open?: boolean;
   children: ReactNode;
 }): ReactNode {
   return (
     <details open={props.open}>
-      <summary>{props.title}</summary>
+      <summary>
+        <props.icon aria-hidden size={16} />
+        {props.title}
+      </summary>
       <form onSubmit={event => event.preventDefault()}>{props.children}</form>
     </details>
   );
@@ -78,12 +83,14 @@ export function Menu({
 /** A button that hands its group's fields to an action. */
 export function Action(props: {
   label: string;
+  primary?: boolean;
   disabled?: boolean;
   run(fields: Fields): Promise<string>;
 }): ReactNode {
   const run = useContext(RunContext);
   return (
     <button
+      className={props.primary ? 'primary' : undefined}
       disabled={props.disabled || !run}
       onClick={({ currentTarget }) => {
         const data = new FormData(currentTarget.form ?? undefined);
