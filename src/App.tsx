@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import type { ApiClient } from './api/ApiClient';
 import { Surface } from './components/common/Surface';
+import { TextSize } from './components/common/TextSize';
 import type { Device } from './device/Device';
 import { DeviceContext } from './device/DeviceContext';
 import { useLiveUpdates } from './hooks/data/useLiveUpdates';
@@ -36,9 +37,11 @@ export function App({ api, device }: Props): ReactNode {
         <Provider store={store}>
           <DeviceContext value={device}>
             <Upkeep />
-            <Surface>
-              <RootNavigator />
-            </Surface>
+            <TextSize>
+              <Surface>
+                <RootNavigator />
+              </Surface>
+            </TextSize>
           </DeviceContext>
         </Provider>
       )}

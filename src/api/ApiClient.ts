@@ -62,6 +62,7 @@ export interface StreamListener {
 
 /** No call throws: a failure is a value. */
 export interface ApiClient {
+  readonly baseUrl: string;
   call<Name extends RouteName>(
     route: Name,
     parts: Parts<Name>,

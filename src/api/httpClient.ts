@@ -80,6 +80,8 @@ export function createHttpClient(settings: {
   revalidateHome(http);
 
   return {
+    baseUrl: settings.baseUrl,
+
     async call(route, parts: AnyParts, options) {
       const [method = '', path = ''] = route.split(' ');
       const isFile = route in FILE_ROUTES;

@@ -64,7 +64,11 @@ function snapshotKeys<Name extends RouteName>(
 }
 
 export function asFailure(error: ApiFailure | SerializedError): ApiFailure {
-  return 'kind' in error ? error : { kind: 'broken' };
+  if ('kind' in error) {
+    return error;
+  }
+  // A session that ends aborts its requests.
+  return { kind: error.name === 'AbortError' ? 'abandoned' : 'broken' };
 }
 
 /** A read, fetched again whenever one of its topics changes. */

@@ -1,3 +1,4 @@
+import type { AppThunk } from '../store/types';
 import { defineMutation, defineQuery } from './define';
 
 const AS_ANYONE = { caller: 'nobody' } as const;
@@ -28,3 +29,7 @@ export const saveRecoveryPasskey = defineMutation(
   [],
   AS_RECOVERING,
 );
+
+export function emergencyPageUrl(): AppThunk<string> {
+  return (_dispatch, _getState, { api }) => `${api.baseUrl}/emergency`;
+}

@@ -124,6 +124,13 @@ export const type = {
 } as const;
 export type TypeVariant = keyof typeof type;
 
+/** Type that is already large follows the reader's text size only so far, as the system's does. */
+export const maxTextScales: Partial<Record<TypeVariant, number>> = {
+  balance: 1.5,
+  greeting: 1.5,
+  title: 1.7,
+};
+
 export const motion = {
   quickMs: 180,
   calmMs: 320,

@@ -4,14 +4,17 @@ import { TERMS } from '@galet/contract/terms';
 export const GOAL_KINDS = ['spend_cap', 'save_target'] as const;
 
 interface GoalStanding {
-  state: 'left' | 'over' | 'toGo' | 'behind' | 'reached';
+  state: 'left' | 'over' | 'toGo' | 'behind' | 'late' | 'reached';
   cents: number;
 }
 
-export function standingOf(goal: BudgetGoal): GoalStanding {
+export function standingOf(goal: BudgetGoal, today = ''): GoalStanding {
   const cents = goal.amountCents - goal.progressCents;
   if (goal.kind === 'spend_cap') {
     return { state: cents < 0 ? 'over' : 'left', cents: Math.abs(cents) };
+  }
+  if (cents > 0 && goal.targetDate && goal.targetDate < today) {
+    return { state: 'late', cents };
   }
   if (goal.behindCents > 0) {
     return { state: 'behind', cents: goal.behindCents };

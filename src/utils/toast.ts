@@ -21,6 +21,14 @@ export function resumeToast(): void {
   }
 }
 
+/** An error left over a new try would pass for its result. */
+export function dismissError(): void {
+  if (latest?.kind === 'error') {
+    latest = undefined;
+    Toast.hide();
+  }
+}
+
 function show(kind: ToastKind, message: string): void {
   const duration = kind === 'error' ? motion.errorToastMs : motion.toastMs;
   latest = { kind, message, until: Date.now() + duration };

@@ -104,7 +104,7 @@ test('a card goes into the wallet, is replaced when stolen, and gets a physical 
   await phone.tap(/^Add to phone wallet/);
   await phone.sees('In your phone wallet');
 
-  await phone.tap(/^Lost or stolen/);
+  await phone.tap(/^Lost, stolen or damaged/);
   await phone.choose('It was stolen or copied');
   await phone.isAccessible();
   await phone.tap('Cancel and replace the card');

@@ -36,6 +36,13 @@ test('Check 12: deletion is refused while money is left, and confirmed once the 
     (await bank.now()).plus({ years: 5 }).toFormat('d MMMM yyyy'),
   );
   await phone.isAccessible();
+
+  await phone.open();
+  await phone.sees(/^Your account is closed/);
+  await expect(phone.button(/^Copy IBAN/)).toHaveCount(0);
+  await phone.tab('More');
+  await expect(phone.button('Statements')).toBeVisible();
+  await expect(phone.button('Receive money')).toHaveCount(0);
 });
 
 test('a closing waits for a card hold, and can be withdrawn meanwhile', async ({

@@ -26,6 +26,8 @@ test('Check 5: on Basic, the payment limit stops at €1,500', async ({
     reason: 'payment_limit',
   });
 
+  await slider.press('ArrowRight');
+  await expect(phone.field('Payment limit')).toHaveValue('160');
   await slider.hover();
   await page.mouse.down();
   await page.mouse.move(

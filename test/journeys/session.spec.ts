@@ -96,3 +96,19 @@ test('an unreachable server counts as offline, and the app recovers by itself', 
   await expect(phone.balance).toHaveText('€70.00');
   await expect(phone.text("You're offline")).toHaveCount(0);
 });
+
+test('a command that meets an ended session shows no error of its own', async ({
+  bank,
+  phone,
+  page,
+}) => {
+  // With the stream held back, the command is the first to hear of the end.
+  await page.route('/events', () => {});
+  await page.goto(`/?customer=${(await bank.openCustomer()).id}`);
+  await phone.tab('Cards');
+  await phone.sees('Block card');
+  await bank.moveClockTo((await bank.now()).plus(PAST_IDLE));
+  await phone.switch('Block card').click();
+  await phone.sees(/Your session has ended/);
+  expect(await phone.text(/went wrong/).count()).toBe(0);
+});

@@ -63,7 +63,6 @@ test('Check 4: a scheduled transfer that the balance cannot cover fails, with an
   await expect(phone.field('Label')).toHaveValue('Concert');
   await phone.tap('Continue');
   await phone.sees('You have €50 available. No money moved.');
-  await phone.tap('Back');
   await phone.open();
   await phone.tap('Transfer');
   await expect(phone.field('Amount')).toHaveValue('');
@@ -158,4 +157,23 @@ test('a standing order skips one run, then is cancelled', async ({
   await phone.tap('Cancel, Camille Durand');
   await phone.tap('Cancel the standing order');
   await phone.sees('Nothing coming up');
+});
+
+test('an error leaves once it no longer applies', async ({ bank, phone }) => {
+  await phone.signIn(await bank.openCustomer(WITH_500));
+  await reviewTransfer(phone, '600');
+  await phone.sees(/^You have €500 available/);
+  await phone.choose('Scheduled');
+  await expect(phone.text(/^You have €500 available/)).toHaveCount(0);
+
+  await phone.choose('Instant');
+  await phone.fill({ Amount: '20' });
+  await phone.tap('Continue');
+  await phone.set({ passkey: 'sign_wrongly' });
+  await phone.tap('Confirm with passkey');
+  await phone.sees(/wasn’t accepted/);
+  await phone.set({ passkey: 'approve' });
+  await phone.tap('Confirm with passkey');
+  await phone.sees('Share the receipt');
+  expect(await phone.text(/wasn’t accepted/).count()).toBe(0);
 });

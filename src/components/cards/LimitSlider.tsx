@@ -1,7 +1,7 @@
 import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type NativeSyntheticEvent } from 'react-native';
 import { PLAN_NAMES, type PlanCode } from '@galet/contract/plans';
 import { useFormat } from '../../hooks/common/useFormat';
 import { colors, sizes } from '../../theme/tokens';
@@ -18,6 +18,16 @@ interface Props {
 }
 
 const STEP_CENTS = 10_00;
+const STEPS_BY_KEY: Record<string, number> = {
+  ArrowRight: 1,
+  ArrowUp: 1,
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  PageUp: 10,
+  PageDown: -10,
+  Home: -Infinity,
+  End: Infinity,
+};
 
 export function LimitSlider({
   label,
@@ -30,6 +40,15 @@ export function LimitSlider({
   const { t } = useTranslation();
   const format = useFormat();
   const ink = disabled ? colors.outline : colors.primary;
+
+  function moveByKey(event: NativeSyntheticEvent<{ key: string }>): void {
+    const steps = STEPS_BY_KEY[event.nativeEvent.key];
+    if (steps) {
+      event.preventDefault();
+      onChange(Math.min(Math.max(cents + steps * STEP_CENTS, 0), maxCents));
+    }
+  }
+
   return (
     <View>
       <Slider
@@ -43,6 +62,7 @@ export function LimitSlider({
         maximumValue={maxCents}
         step={STEP_CENTS}
         disabled={disabled}
+        {...(!disabled && { tabIndex: 0, onKeyDown: moveByKey })}
         tapToSeek
         minimumTrackTintColor={ink}
         maximumTrackTintColor={colors.field}

@@ -13,7 +13,7 @@ interface Props {
   onClose(): void;
 }
 
-const REASONS = ['lost', 'stolen'] as const;
+const REASONS = ['lost', 'stolen', 'worn'] as const;
 
 export function LossSheet({ card, onReplaced, onClose }: Props): ReactNode {
   const { t } = useTranslation();
@@ -28,7 +28,10 @@ export function LossSheet({ card, onReplaced, onClose }: Props): ReactNode {
       command={replacement}
       onConfirm={() =>
         replacement
-          .run({ params: { id: card.id }, body: { reason } })
+          .run({
+            params: { id: card.id },
+            body: { reason: reason === 'worn' ? 'lost' : reason },
+          })
           .then(whenDone(onReplaced))
       }
       onClose={onClose}

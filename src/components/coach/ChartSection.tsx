@@ -1,12 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '../../theme/layout';
 import { Card } from '../common/Card';
 import { Row } from '../common/Layout';
 import { Money } from '../common/Money';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
+import { useLargeText } from '../common/TextSize';
 
 interface Props {
   title: string;
@@ -24,6 +25,7 @@ export function ChartSection({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const [asTable, setAsTable] = useState(false);
+  const labelCell = useLargeText() ? styles.ownLine : layout.fill;
   return (
     <Section
       title={title}
@@ -34,8 +36,8 @@ export function ChartSection({
     >
       {asTable ? (
         <Card>
-          <Row gap="xs" accessible>
-            <View style={layout.fill} />
+          <Row gap="xs" accessible wrap>
+            <View style={labelCell} />
             {columns.map(column => (
               <Text
                 key={column}
@@ -49,8 +51,8 @@ export function ChartSection({
             ))}
           </Row>
           {rows.map(({ label, amounts }) => (
-            <Row key={label} gap="xs" accessible>
-              <Text fill>{label}</Text>
+            <Row key={label} gap="xs" accessible wrap>
+              <Text style={labelCell}>{label}</Text>
               {amounts.map((cents, index) => (
                 <Money
                   key={index}
@@ -69,3 +71,5 @@ export function ChartSection({
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ ownLine: { width: '100%' } });

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { BudgetGoal } from '@galet/contract/api';
 import { useFormat } from '../../hooks/common/useFormat';
 import { useHiddenAmounts } from '../../hooks/common/useHiddenAmounts';
+import { useHome } from '../../hooks/home/useHome';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { CATEGORY_LOOKS } from '../../theme/categories';
 import { spacing } from '../../theme/tokens';
@@ -20,6 +21,7 @@ const STANDING_COLORS = {
   toGo: 'secondary',
   over: 'danger',
   behind: 'warning',
+  late: 'warning',
   reached: 'success',
 } as const;
 
@@ -30,7 +32,7 @@ export function GoalRow({ goal }: { goal: BudgetGoal }): ReactNode {
   const format = useFormat();
   const { mask } = useHiddenAmounts();
   const navigation = useAppNavigation();
-  const { state, cents } = standingOf(goal);
+  const { state, cents } = standingOf(goal, useHome().data?.today);
   const isCap = goal.kind === 'spend_cap';
   const category = isCap ? goal.category : 'savings';
 

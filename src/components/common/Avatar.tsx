@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes } from '../../theme/tokens';
 import { Text } from './Text';
+import { useLargeText } from './TextSize';
 
 interface Props {
   name: string;
@@ -18,6 +19,9 @@ function initialsOf(name: string): string {
 
 export function Avatar({ name, large }: Props): ReactNode {
   const size = large ? sizes.avatar : sizes.tile;
+  if (useLargeText() && !large) {
+    return null;
+  }
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size }]}>
       <Text

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, tones, type Tone } from '../../theme/tokens';
+import { useLargeText } from './TextSize';
 
 interface Props {
   icon: LucideIcon;
@@ -9,12 +10,16 @@ interface Props {
   large?: boolean;
 }
 
+/** In a row, it leaves its room to large text. */
 export function IconTile({
   icon: Icon,
   tone = 'primary',
   large,
 }: Props): ReactNode {
   const { text, tint } = tones[tone];
+  if (useLargeText() && !large) {
+    return null;
+  }
   return (
     <View
       style={[styles.tile, large && styles.large, { backgroundColor: tint }]}

@@ -14,6 +14,8 @@ interface Props {
 }
 
 const MAX_LENGTH = 100;
+/** Any larger, and the placeholder is cut off. */
+const MAX_TEXT_SCALE = 1.6;
 
 export function SearchBar({ label, value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
@@ -24,6 +26,7 @@ export function SearchBar({ label, value, onChange }: Props): ReactNode {
       placeholder={label}
       value={value}
       onChangeText={onChange}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       maxLength={MAX_LENGTH}
       autoCorrect={false}
       autoCapitalize="none"

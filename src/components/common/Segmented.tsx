@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: spacing.md - RIM,
+    paddingVertical: spacing.xs,
     minWidth: sizes.tile,
     borderRadius: radii.pill,
   },

@@ -6,6 +6,7 @@ import {
 } from 'react-native';
 import {
   colors,
+  maxTextScales,
   type,
   type ColorName,
   type TypeVariant,
@@ -38,6 +39,7 @@ export function Text({
 }: TextProps): ReactNode {
   return (
     <NativeText
+      maxFontSizeMultiplier={maxTextScales[variant]}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
       style={[

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { Text } from './Text';
+import { useLargeText } from './TextSize';
 
 interface Props {
   title: string;
@@ -10,9 +11,10 @@ interface Props {
 }
 
 export function TitleLine({ title, children }: Props): ReactNode {
+  const stacked = useLargeText();
   return (
     <View style={styles.line}>
-      <Text variant="button" style={styles.title}>
+      <Text variant="button" style={stacked ? styles.alone : styles.title}>
         {title}
       </Text>
       {children}
@@ -28,4 +30,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   title: { flexGrow: 1, flexBasis: '48%' },
+  alone: { width: '100%' },
 });

@@ -40,7 +40,8 @@ export function PaymentRequestSheet({
         control={control}
         name="label"
         label={t('transfer.label')}
-        placeholder={t('receive.labelPlaceholder')}
+        placeholder={t('common.optional')}
+        hint={t('receive.labelHint')}
       />
     </Sheet>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAccountClosed } from '../../hooks/home/useHome';
 import { useAppNavigation } from '../../hooks/navigation/useAppNavigation';
 import { sizes, spacing } from '../../theme/tokens';
 import { Appear } from '../common/Appear';
@@ -14,10 +15,12 @@ import { RaisedButton } from './RaisedButton';
 import { SHORTCUTS } from './shortcuts';
 
 const ENTRIES = ['Transfer', 'Receive', 'Savings', 'Assistant'] as const;
+const ONCE_CLOSED = ['Assistant'] as const;
 
 export function QuickMenu({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const entries = useAccountClosed() ? ONCE_CLOSED : ENTRIES;
   const { bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -32,7 +35,7 @@ export function QuickMenu({ onClose }: { onClose(): void }): ReactNode {
         <View style={[styles.anchor, { bottom }]}>
           <Appear>
             <RowGroup>
-              {ENTRIES.map(name => (
+              {entries.map(name => (
                 <ListRow
                   key={name}
                   {...SHORTCUTS[name]}

@@ -8,6 +8,7 @@ import type { Home } from '@galet/contract/api';
 import { formatIban } from '@galet/contract/format';
 import { useHiddenAmounts } from '../../hooks/common/useHiddenAmounts';
 import { useLastUpdated } from '../../hooks/data/useLastUpdated';
+import { useOffline } from '../../hooks/data/useOffline';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { copyText } from '../../utils/clipboard';
 import { IconButton } from '../common/IconButton';
@@ -37,6 +38,7 @@ export function BalanceCard({ home, updatedAt }: Props): ReactNode {
   const { t } = useTranslation();
   const { hidden, toggle } = useHiddenAmounts();
   const lastUpdated = useLastUpdated(updatedAt);
+  const offline = useOffline();
   return (
     <TierSurface plan={home.planCode}>
       <Column gap="xs">
@@ -45,9 +47,11 @@ export function BalanceCard({ home, updatedAt }: Props): ReactNode {
             <Text variant="strong" color={accentOf(home.planCode)}>
               {t('home.available')}
             </Text>
-            <Text variant="caption" color="onDark">
-              {lastUpdated}
-            </Text>
+            {!offline && (
+              <Text variant="caption" color="onDark">
+                {lastUpdated}
+              </Text>
+            )}
           </Column>
           <IconButton
             icon={hidden ? EyeOff : Eye}
@@ -62,7 +66,7 @@ export function BalanceCard({ home, updatedAt }: Props): ReactNode {
           color="onDark"
           testID="balance"
         />
-        <Row wrap style={styles.asides}>
+        <Row gap="none" wrap style={styles.asides}>
           {home.balanceCents !== home.availableCents && (
             <Aside label={t('home.booked')} cents={home.balanceCents} />
           )}
@@ -71,22 +75,24 @@ export function BalanceCard({ home, updatedAt }: Props): ReactNode {
           )}
         </Row>
       </Column>
-      <Touchable
-        aria-label={t('home.copyIban', { iban: formatIban(home.iban) })}
-        style={styles.iban}
-        onPress={() => copyText(home.iban, t('home.ibanCopied'))}
-      >
-        <Text variant="caption" color="onDark" fill>
-          {formatIban(home.iban)}
-        </Text>
-        <Copy color={colors.onDark} size={sizes.iconSmall} />
-      </Touchable>
+      {home.status !== 'closed' && (
+        <Touchable
+          aria-label={t('home.copyIban', { iban: formatIban(home.iban) })}
+          style={styles.iban}
+          onPress={() => copyText(home.iban, t('home.ibanCopied'))}
+        >
+          <Text variant="caption" color="onDark" fill>
+            {formatIban(home.iban)}
+          </Text>
+          <Copy color={colors.onDark} size={sizes.iconSmall} />
+        </Touchable>
+      )}
     </TierSurface>
   );
 }
 
 const styles = StyleSheet.create({
-  asides: { rowGap: 0 },
+  asides: { columnGap: spacing.md },
   iban: {
     flexDirection: 'row',
     alignItems: 'center',

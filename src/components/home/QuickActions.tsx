@@ -6,6 +6,7 @@ import { spacing } from '../../theme/tokens';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
 import { Text } from '../common/Text';
+import { useLargeText } from '../common/TextSize';
 import { Touchable } from '../common/Touchable';
 import { SHORTCUTS } from '../frame/shortcuts';
 
@@ -14,12 +15,13 @@ const ACTIONS = ['Transfer', 'Cards', 'Savings', 'Assistant'] as const;
 export function QuickActions(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const inPairs = useLargeText();
   return (
     <Card gap="xs" style={styles.card}>
       {ACTIONS.map(name => (
         <Touchable
           key={name}
-          style={styles.action}
+          style={[styles.action, inPairs && styles.paired]}
           onPress={() => navigation.navigate(name)}
         >
           <IconTile {...SHORTCUTS[name]} large />
@@ -33,4 +35,5 @@ export function QuickActions(): ReactNode {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.md },
   action: { flexGrow: 1, alignItems: 'center', gap: spacing.xs },
+  paired: { flexBasis: '45%', paddingVertical: spacing.xs },
 });

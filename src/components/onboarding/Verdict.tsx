@@ -16,6 +16,7 @@ import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { Pill } from '../common/Pill';
 import { Screen } from '../common/Screen';
+import { TierCard } from '../common/TierCard';
 import type { StepProps } from './StepScreen';
 
 function Pending({ applying }: StepProps): ReactNode {
@@ -53,6 +54,7 @@ function Pending({ applying }: StepProps): ReactNode {
 function Approved({ applying }: StepProps): ReactNode {
   const { t } = useTranslation();
   const signIn = useApproval(applying);
+  const plan = applying.remote.data?.plan;
   return (
     <Screen
       title={t('onboarding.title')}
@@ -75,6 +77,7 @@ function Approved({ applying }: StepProps): ReactNode {
       {signIn.refusal ? (
         <Notice tone="danger" message={signIn.refusal} />
       ) : null}
+      {plan && <TierCard plan={plan} />}
     </Screen>
   );
 }

@@ -47,7 +47,7 @@ export function OptionSwitch({ option, hasSavings }: Props): ReactNode {
         {...row}
         caption={
           monthlyFeeCents > 0
-            ? t('tiers.price', { amount: format.euros(monthlyFeeCents) })
+            ? t('plan.addOnPrice', { amount: format.euros(monthlyFeeCents) })
             : t('plan.free')
         }
         value={option.active}

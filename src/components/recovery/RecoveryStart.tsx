@@ -4,7 +4,9 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Siren from 'lucide-react-native/icons/siren';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEmergencyPage } from '../../hooks/recovery/useEmergencyPage';
 import type { OnClaimed } from '../../hooks/recovery/useRecoveryClaim';
+import { Button } from '../common/Button';
 import { RowGroup } from '../common/Card';
 import { HeroCard } from '../common/HeroCard';
 import { ListRow } from '../common/ListRow';
@@ -23,6 +25,7 @@ export function RecoveryStart({
   onClaimed: OnClaimed;
 }): ReactNode {
   const { t } = useTranslation();
+  const { address, open } = useEmergencyPage();
   const [chosen, choose] = useState<Way | null>(null);
 
   if (chosen) {
@@ -55,8 +58,15 @@ export function RecoveryStart({
       <Notice
         icon={Siren}
         title={t('recovery.stolenTitle')}
-        message={t('recovery.stolenMessage')}
-      />
+        message={t('recovery.stolenMessage', { address })}
+      >
+        <Button
+          label={t('recovery.openEmergency')}
+          variant="secondary"
+          compact
+          onPress={open}
+        />
+      </Notice>
     </Screen>
   );
 }

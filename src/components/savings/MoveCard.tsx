@@ -22,7 +22,9 @@ export function MoveCard({ account }: { account: SavingsAccount }): ReactNode {
   const move = useSavingsMove();
   const { direction, cents } = move;
   const sourceCents =
-    direction === 'in' ? home?.availableCents : account.balanceCents;
+    direction === 'in'
+      ? home && Math.max(home.availableCents, 0)
+      : account.balanceCents;
   return (
     <Card>
       <Segmented

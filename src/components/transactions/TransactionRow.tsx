@@ -12,6 +12,7 @@ import { IconTile } from '../common/IconTile';
 import { Column } from '../common/Layout';
 import { Money } from '../common/Money';
 import { Text } from '../common/Text';
+import { useLargeText } from '../common/TextSize';
 import { TitleLine } from '../common/TitleLine';
 import { Touchable } from '../common/Touchable';
 
@@ -43,12 +44,13 @@ function Caption({ transaction }: Pick<Props, 'transaction'>): ReactNode {
   const usual = isPending
     ? t('transactions.status.pending')
     : label || t(`categories.${category}`);
+  const lines = useLargeText() ? undefined : 2;
   const usualColor = isPending ? 'warning' : 'secondary';
   return (
     <Text
       variant="small"
       color={failure ? 'danger' : usualColor}
-      numberOfLines={1}
+      numberOfLines={lines}
     >
       {failure?.title ?? usual}
     </Text>

@@ -55,11 +55,12 @@ export function TransferComposer({ wanted, onSent }: Props): ReactNode {
       <AmountField
         control={control}
         name="amount"
+        prominent
         label={t('transfer.amount')}
         hint={
           home &&
           t('transfer.available', {
-            amount: mask(format.money(home.availableCents)),
+            amount: mask(format.money(Math.max(home.availableCents, 0))),
           })
         }
       />
@@ -67,7 +68,8 @@ export function TransferComposer({ wanted, onSent }: Props): ReactNode {
         control={control}
         name="label"
         label={t('transfer.label')}
-        placeholder={t('transfer.labelPlaceholder')}
+        placeholder={t('common.optional')}
+        hint={t('transfer.labelHint')}
       />
       {home && <ScheduleFields control={control} today={home.today} />}
     </Screen>

@@ -1,4 +1,5 @@
 import Gem from 'lucide-react-native/icons/gem';
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,6 +17,7 @@ export function UpcomingDayCard({
   transfers,
   debits,
   planFeeCents,
+  savingCents,
 }: UpcomingDay & { today: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -31,6 +33,16 @@ export function UpcomingDayCard({
             caption={t('transfer.recurrence.monthly')}
             cents={planFeeCents}
             onPress={() => navigation.navigate('Plan')}
+          />
+        )}
+        {savingCents !== null && (
+          <AmountRow
+            icon={PiggyBank}
+            tone="teal"
+            title={t('savings.auto.title')}
+            caption={t('transfer.recurrence.monthly')}
+            cents={savingCents}
+            onPress={() => navigation.navigate('Savings')}
           />
         )}
         {transfers.map(transfer => (

@@ -12,7 +12,7 @@ import { sendConfirmed } from '../../services/confirmation';
 import type { Mutation } from '../../services/define';
 import { isUnanswered, retrying } from '../../services/unanswered';
 import { describeFailure } from '../../utils/failures';
-import { announce, toast } from '../../utils/toast';
+import { announce, dismissError, toast } from '../../utils/toast';
 import { usePasskeys } from '../session/usePasskeys';
 import { useOffline } from './useOffline';
 import { useReview, type Review } from './useReview';
@@ -123,6 +123,7 @@ export function useCommand<Name extends RouteName>(
 
     const result = await sendConfirmed({
       async send(assertion) {
+        dismissError();
         if (assertion) {
           await options.beforeSigned?.(idempotencyKey);
         }

@@ -6,3 +6,7 @@ import { useRemote, type Remote } from '../data/useRemote';
 export function useHome(): Remote<Home> {
   return useRemote(getHome, {});
 }
+
+export function useAccountClosed(): boolean {
+  return useHome().data?.status === 'closed';
+}

@@ -81,10 +81,11 @@ export function useTransferForm(
         ...others,
         amount: format.typed(amountCents),
       };
+      form.reset(untyped.current);
+      form.discardDraft();
+    } else {
+      form.reset({ ...form.getValues(), ...others });
     }
-    form.reset(
-      amountCents ? untyped.current : { ...form.getValues(), ...others },
-    );
     navigation.replaceParams({});
   });
   const isWanted = Object.keys(wanted).length > 0;
@@ -93,6 +94,22 @@ export function useTransferForm(
       fillIn();
     }
   }, [isWanted]);
+
+  // The server's refusal of an amount holds for one payee and one mode.
+  const { subscribe, getFieldState, trigger } = form;
+  useEffect(
+    () =>
+      subscribe({
+        name: ['payeeId', 'mode'],
+        formState: { values: true },
+        callback({ name }) {
+          if (name && getFieldState('amount').invalid) {
+            void trigger('amount');
+          }
+        },
+      }),
+    [subscribe, getFieldState, trigger],
+  );
 
   // Only typing is worth keeping: a mode or a transfer merely looked at must not shape the next one.
   const onLeaving = useEffectEvent(() => {

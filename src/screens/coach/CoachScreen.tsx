@@ -12,14 +12,16 @@ import { ListRow } from '../../components/common/ListRow';
 import { RemoteView } from '../../components/common/RemoteView';
 import { TabScreen } from '../../components/common/TabScreen';
 import { useCoachMonth } from '../../hooks/coach/useCoach';
+import { useAccountClosed } from '../../hooks/home/useHome';
 import type { ScreenProps } from '../../navigation/types';
 
 export function CoachScreen({ navigation }: ScreenProps<'Coach'>): ReactNode {
   const { t } = useTranslation();
   const { report, ...choice } = useCoachMonth();
+  const closed = useAccountClosed();
   return (
     <TabScreen title={t('tabs.Coach')} remote={report}>
-      <CoachEntries />
+      {!closed && <CoachEntries />}
       <Column gap="sm">
         <MonthPicker {...choice} />
         <RemoteView remote={report} skeleton={{ blocks: [300] }}>

@@ -16,7 +16,7 @@ import { useHome } from '../../hooks/home/useHome';
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const remote = useHome();
-  const name = remote.data?.firstName;
+  const name = remote.data?.firstName.split(' ')[0];
   return (
     <TabScreen
       title={name ? t('home.greeting', { name }) : t('tabs.Home')}

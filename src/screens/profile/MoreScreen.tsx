@@ -25,6 +25,7 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactNode {
   const home = useHome().data;
   const user = useProfile().data;
   const name = [(user ?? home)?.firstName, user?.lastName].join(' ');
+  const isOpen = home?.status !== 'closed';
   return (
     <TabScreen title={t('tabs.More')}>
       <RowGroup>
@@ -35,15 +36,17 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactNode {
           onPress={() => navigation.navigate('Profile')}
         />
       </RowGroup>
-      <RowSection title={t('more.payments')}>
-        <MenuEntry to="Payees" icon={Users} />
-        <MenuEntry to="Upcoming" icon={CalendarClock} tone="orange" />
-        <MenuEntry to="Debits" icon={Repeat} tone="violet" />
-        <MenuEntry to="Receive" icon={ArrowDownLeft} tone="success" />
-      </RowSection>
+      {isOpen && (
+        <RowSection title={t('more.payments')}>
+          <MenuEntry to="Payees" icon={Users} />
+          <MenuEntry to="Upcoming" icon={CalendarClock} tone="orange" />
+          <MenuEntry to="Debits" icon={Repeat} tone="violet" />
+          <MenuEntry to="Receive" icon={ArrowDownLeft} tone="success" />
+        </RowSection>
+      )}
       <RowSection title={t('more.account')}>
-        <MenuEntry to="Savings" icon={PiggyBank} tone="teal" />
-        <MenuEntry to="Plan" icon={Gem} tone="indigo" />
+        {isOpen && <MenuEntry to="Savings" icon={PiggyBank} tone="teal" />}
+        {isOpen && <MenuEntry to="Plan" icon={Gem} tone="indigo" />}
         <MenuEntry to="Statements" icon={FileText} tone="sky" />
         <MenuEntry to="Security" icon={ShieldCheck} tone="success" />
       </RowSection>

@@ -14,6 +14,7 @@ import { Screen } from '../../components/common/Screen';
 import { RowSection } from '../../components/common/Section';
 import { LanguageRow } from '../../components/profile/LanguageRow';
 import { PersonalDetails } from '../../components/profile/PersonalDetails';
+import { useAccountClosed } from '../../hooks/home/useHome';
 import { useDataExport, useProfile } from '../../hooks/profile/useProfile';
 import { useSession } from '../../hooks/session/useSession';
 
@@ -22,6 +23,7 @@ export function ProfileScreen(): ReactNode {
   const remote = useProfile();
   const dataExport = useDataExport();
   const session = useSession();
+  const closed = useAccountClosed();
   return (
     <Screen title={t('profile.title')} remote={remote}>
       <RemoteView remote={remote} skeleton={{ blocks: [108, 146], rows: 2 }}>
@@ -41,7 +43,7 @@ export function ProfileScreen(): ReactNode {
           disabled={dataExport.offline}
           onPress={() => dataExport.run({})}
         />
-        <MenuEntry to="Closing" icon={CircleX} tone="neutral" />
+        {!closed && <MenuEntry to="Closing" icon={CircleX} tone="neutral" />}
         <MenuEntry to="Deletion" icon={Trash} tone="danger" />
       </RowSection>
       <Button

@@ -22,7 +22,11 @@ export function SupportScreen({ route }: ScreenProps<'Support'>): ReactNode {
   const { conversation, outbox } = useSupportChat(route.params?.transactionId);
   const closed = status.data?.open === false;
   const latest = conversation.data?.at(-1);
-  const leftForLater = closed && latest?.sender === 'user' && latest;
+  const isFirstContact = conversation.data?.every(
+    ({ sender }) => sender === 'user',
+  );
+  const unanswered =
+    (closed || isFirstContact) && latest?.sender === 'user' && latest;
 
   return (
     <Screen
@@ -51,8 +55,11 @@ export function SupportScreen({ route }: ScreenProps<'Support'>): ReactNode {
         renderMessage={message => (
           <>
             <SupportBubble message={message} />
-            {message === leftForLater && (
-              <Notice icon={BellRing} message={t('support.received')} />
+            {message === unanswered && (
+              <Notice
+                icon={BellRing}
+                message={t(closed ? 'support.received' : 'support.queued')}
+              />
             )}
           </>
         )}

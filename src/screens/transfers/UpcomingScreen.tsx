@@ -7,6 +7,7 @@ import { HeroCard } from '../../components/common/HeroCard';
 import { RemoteView } from '../../components/common/RemoteView';
 import { Screen } from '../../components/common/Screen';
 import { UpcomingDayCard } from '../../components/transfers/UpcomingDayCard';
+import { useSavings } from '../../hooks/savings/useSavings';
 import { useUpcoming } from '../../hooks/transfers/useTransfer';
 import type { ScreenProps } from '../../navigation/types';
 import { daysOf } from '../../utils/upcoming';
@@ -16,6 +17,7 @@ export function UpcomingScreen({
 }: ScreenProps<'Upcoming'>): ReactNode {
   const { t } = useTranslation();
   const remote = useUpcoming();
+  const autoSaving = useSavings()?.data?.auto;
   return (
     <Screen
       title={t('menu.Upcoming')}
@@ -30,7 +32,7 @@ export function UpcomingScreen({
     >
       <RemoteView remote={remote}>
         {upcoming => {
-          const days = daysOf(upcoming);
+          const days = daysOf(upcoming, autoSaving);
           return days.length === 0 ? (
             <HeroCard
               icon={CalendarClock}

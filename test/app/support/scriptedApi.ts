@@ -40,6 +40,7 @@ export function createScriptedApi() {
       }) as ApiResult<never>;
     },
     listen: listener => new Promise(end => streams.push({ ...listener, end })),
+    baseUrl: 'https://galet.test',
     isReachable: async () => server.up,
   };
 
