@@ -41,9 +41,10 @@ export class Bank {
     return this.sandbox.post('/clock', { now: instant.toISO() });
   }
 
-  async lastSmsCode() {
+  async lastSmsCode(number?: string) {
     const { items } = await this.sandbox.get<{ items: SentSms[] }>('/sms');
-    return /\d{6}/.exec(items[0]?.text ?? '')?.[0] ?? '';
+    const sms = items.find(({ to }) => !number || to === number);
+    return /\d{6}/.exec(sms?.text ?? '')?.[0] ?? '';
   }
 
   /** Calls a route as this customer, with the passkey if it is asked for. */

@@ -4,17 +4,6 @@ import type { Controls } from '../../../dev/preview/controls';
 
 type Name = string | RegExp;
 
-async function expectAccessible(page: Page) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate<axe.AxeResults>(
-    `axe.run({ resultTypes: ['violations'] })`,
-  );
-  const found = violations.flatMap(({ id, nodes }) =>
-    nodes.map(node => `${id}: ${node.failureSummary} ${node.html}`),
-  );
-  expect(found).toEqual([]);
-}
-
 /** The app as its user meets it. A string names a control or a text in full. */
 export class Phone {
   readonly page;
@@ -104,7 +93,18 @@ export class Phone {
     return expect(this.text(text).first()).toBeVisible();
   }
 
-  isAccessible() {
-    return expectAccessible(this.page);
+  async findViolations() {
+    if (!(await this.page.evaluate('"axe" in window'))) {
+      await this.page.evaluate(axe.source);
+    }
+    return this.page.evaluate<string[]>(
+      `axe.run({ resultTypes: ['violations'] }).then(({ violations }) =>
+        violations.flatMap(({ id, nodes }) =>
+          nodes.map(node => [id, node.failureSummary, node.html].join(' '))))`,
+    );
+  }
+
+  async isAccessible() {
+    expect(await this.findViolations()).toEqual([]);
   }
 }
