@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import { parseArgs } from 'node:util';
 import { runDueEveryMinute } from '@galet/server/due/everyMinute';
 import { DEV_DATABASE_URL, ensureDatabase } from './database';
@@ -37,17 +38,19 @@ await ensureDatabase(DEV_DATABASE_URL).catch((error: NodeJS.ErrnoException) =>
   ),
 );
 
-let ready = false;
+const startUp = new EventEmitter();
+const ready = once(startUp, 'ready');
 const { url, sandbox, stop } = await startSandbox({
   databaseUrl: DEV_DATABASE_URL,
   port,
   start: empty ? now : demoStart(now),
   logger: { level: 'warn' },
   async extend(app) {
-    app.addHook('onRequest', async (request, reply) =>
-      !ready && request.url === '/health'
-        ? reply.status(503).send()
-        : undefined,
+    // Anything begun while the demo history moves the clock would lose its session.
+    app.addHook(
+      'onRequest',
+      async ({ url: path }) =>
+        ['/', '/console', '/health'].includes(path) && (await ready),
     );
     await servePreview(app);
   },
@@ -70,7 +73,7 @@ if (process.argv.some(flag => flag.startsWith('--now'))) {
 }
 const stopDueWork = runDueEveryMinute(sandbox.bank);
 await preview;
-ready = true;
+startUp.emit('ready');
 console.log(`Galet is ready: ${url} (staff console: ${url}/console)`);
 
 for (const signal of ['SIGINT', 'SIGTERM']) {

@@ -1,4 +1,3 @@
-import type { Sandbox } from '../sandbox/Sandbox';
 import {
   addDays,
   addMonths,
@@ -16,6 +15,7 @@ import {
   sendCredit,
 } from '../processor/scenarios';
 import { Dice } from '../Dice';
+import type { Sandbox } from '../sandbox/Sandbox';
 import type { CardEvent, OpenedCustomer } from '../sandbox/schemas';
 import { PEOPLE, type Persona } from './people';
 

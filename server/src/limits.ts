@@ -31,6 +31,6 @@ export const LIMITS = {
   keptCategories: 200,
   databaseConnections: 12,
   /** Past either queue, the answer is 503 at once. */
-  waitingForDatabase: 1000,
+  waitingForDatabase: 500,
   waitingEvents: 2048,
 } as const;

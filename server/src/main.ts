@@ -17,7 +17,12 @@ const server = await buildServer(
   parts,
   { ...tls, logger: LOGGER, trustProxy: env.TRUSTED_PROXIES },
   serveConsole,
-);
+).catch((error: NodeJS.ErrnoException) => {
+  console.error(
+    `Could not start on DATABASE_URL: ${error.message || error.code}`,
+  );
+  process.exit(1);
+});
 const { app, bank } = server;
 
 app.addHook('onRequest', (request, _, done) => {

@@ -16,14 +16,18 @@ interface Options {
   /** A Paris day; the clock starts at 10:00. */
   start?: string;
   parts?: Partial<BankParts>;
+  /** SQL that fills the database before the server first sees it. */
+  dump?: string;
 }
 
 /** The server's own routes over a scratch database, with stand-ins for the outside world. */
 export async function startFakeBackend({
   start = '2027-01-12',
   parts,
+  dump = '',
 }: Options = {}) {
   const database = await createScratchDatabase();
+  await queryOnce(database.url, dump);
   const errors: any[] = [];
   const { url, sandbox, stop } = await startSandbox({
     databaseUrl: database.url,

@@ -72,3 +72,14 @@ export function presentGoal(
       : Math.max(evenPaceCents(goal, today) - progressCents, 0),
   };
 }
+
+/** Behind by more than a trifle, with time left to catch up. */
+export function deservesANudge(
+  { behindCents, amountCents, targetDate }: BudgetGoal,
+  today: string,
+): boolean {
+  return (
+    behindCents > Math.min(amountCents / 50, 20_00) &&
+    (targetDate ?? today) >= today
+  );
+}

@@ -6,10 +6,12 @@ import { customerOf } from '../customers/customers';
 import { anyOf } from '../db/bulk';
 import { transact } from '../db/transaction';
 import { dueWork } from '../due/dueWork';
-import { eachJob, type Job } from '../jobs/job';
+import { dueWorkEnded } from '../due/replay';
+import { gatheredJobs, type Job } from '../jobs/job';
 import { en, fr } from '../text/words';
 import { monthOf } from '../time/days';
-import { nextTime } from '../time/paris';
+import { dayOf, nextTime } from '../time/paris';
+import { deservesANudge } from './goalProgress';
 import { listGoals, NUDGE_HOUR } from './goals';
 import { forecastOf } from './monthAhead';
 
@@ -54,17 +56,21 @@ async function nudge(
   }
 }
 
-export const targetWorker = eachJob(
+export const targetWorker = gatheredJobs(
   WEIGH_TARGET,
-  async (bank, { id, customerId }) => {
-    const target = (await listGoals(bank, customerId)).items.find(
-      goal => goal.id === id,
-    );
-    if (
-      target?.behindCents &&
-      alertSettingsOf(await customerOf(bank, customerId)).coach.saving_nudge
-    ) {
-      await transact(bank, tx => nudge(tx, target));
+  async (bank, targets) => {
+    await dueWorkEnded(bank);
+    for (const { id, customerId } of targets) {
+      const target = (await listGoals(bank, customerId)).items.find(
+        goal => goal.id === id,
+      );
+      if (
+        target &&
+        deservesANudge(target, dayOf(bank.now)) &&
+        alertSettingsOf(await customerOf(bank, customerId)).coach.saving_nudge
+      ) {
+        await transact(bank, tx => nudge(tx, target));
+      }
     }
   },
 );

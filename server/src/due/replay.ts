@@ -5,6 +5,7 @@ import { transact } from '../db/transaction';
 import type { DueWork } from './dueWork';
 
 const BATCH_SIZE = 500;
+const REPLAY = 'due work';
 
 /** The earliest waiting work. Each kind's cursor steps over instants already tried. */
 async function findNext(
@@ -77,7 +78,7 @@ export async function replay(
   if (!(await findNext(bank, works, cursors, until))) {
     return;
   }
-  await alone(bank.pool, 'due work', async () => {
+  await alone(bank.pool, REPLAY, async () => {
     while (!signal?.aborted) {
       const next = await findNext(bank, works, cursors, until);
       const work = next && works[next.rank];
@@ -94,4 +95,9 @@ export async function replay(
       cursors[next.rank] = next.dueAt;
     }
   });
+}
+
+/** Waits for a replay under way, whose books are not today's yet. */
+export function dueWorkEnded(bank: Bank): Promise<void> {
+  return alone(bank.pool, REPLAY, async () => {});
 }

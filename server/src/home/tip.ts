@@ -1,11 +1,12 @@
 import type { BudgetGoal, Link } from '@galet/contract/api';
+import { basisPointsOf } from '@galet/contract/money';
 import { TERMS } from '@galet/contract/terms';
 import { capName } from '../coach/categoryNames';
+import { deservesANudge } from '../coach/goalProgress';
 import { availableCents } from '../ledger/accounts';
 import { rateOn } from '../savings/interest';
 import { en, fr, type Words } from '../text/words';
 import { dayOfMonthOf, daysBetween, lastDayOf, monthOf } from '../time/days';
-import { basisPointsOf } from '@galet/contract/money';
 import type { Overview } from './overview';
 
 const SOON_DAYS = 3;
@@ -108,10 +109,19 @@ const notFunded: Adviser = ({ funded }) =>
     fr: 'Votre carte est prête. Partagez votre IBAN pour recevoir un premier virement.',
   };
 
+const neverPaid: Adviser = situation =>
+  !situation.paid &&
+  availableCents(situation) > 0 && {
+    kind: 'first_payment',
+    to: 'cards',
+    en: `You have ${en.euros(availableCents(situation))} to spend. Add your card to your phone’s wallet to make a first payment.`,
+    fr: `Vous disposez de ${fr.euros(availableCents(situation))}. Ajoutez votre carte au portefeuille du téléphone pour un premier paiement.`,
+  };
+
 const targetBehind: Adviser = situation => {
   const spare = availableCents(situation) - situation.lastMonthSpentCents;
   const target = situation.goals.find(
-    goal => goal.behindCents > 0 && goal.behindCents <= spare,
+    goal => deservesANudge(goal, situation.today) && goal.behindCents <= spare,
   );
   return (
     target && {
@@ -166,6 +176,7 @@ const MOST_USEFUL_FIRST = [
   tightestCap,
   notFunded,
   targetBehind,
+  neverPaid,
   idleMoney,
 ];
 

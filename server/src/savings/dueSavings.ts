@@ -51,6 +51,7 @@ export const payYearlyInterest = dueWork(
   async (tx, ids) => {
     const books = await openBooks(tx, ids);
     const accounts = ids.flatMap(id => books.openSavings(id) ?? []);
+    const year = dayOf(tx.now).slice(0, 4);
     const newYear = addDays(dayOf(tx.now), 1);
     // There are none unless this runs late.
     const laterMoves = await tx.db
@@ -84,8 +85,8 @@ export const payYearlyInterest = dueWork(
         customerId: savings.customerId,
         type: 'interest_paid',
         link: { to: 'savings' },
-        en: `Your savings earned ${en.euros(cents)} this year.`,
-        fr: `Votre épargne a rapporté ${fr.euros(cents)} cette année.`,
+        en: `Your savings earned ${en.euros(cents)} in ${year}.`,
+        fr: `Votre épargne a rapporté ${fr.euros(cents)} en ${year}.`,
       };
       return cents > 0 ? [alert] : [];
     });

@@ -1,8 +1,7 @@
 import type { NewTransfer } from '@galet/contract/api';
-import { formatMoney } from '@galet/contract/format';
 import { sumOf } from '@galet/contract/money';
 import { TERMS } from '@galet/contract/terms';
-import type { Detail, Prompt, Warning } from '../auth/confirmation';
+import type { Prompt, Warning } from '../auth/confirmation';
 import type { Bank, Tx } from '../bank';
 import { fullName } from '../customers/customers';
 import { requireNoHold } from '../customers/holds';
@@ -10,16 +9,11 @@ import { insertRows, updateRows } from '../db/bulk';
 import { availableCents } from '../ledger/accounts';
 import { openBooks, requireNotClosed, type Books } from '../ledger/Books';
 import { checkName, nameWarnings } from '../payees/nameCheck';
-import {
-  capLeftCents,
-  payeeDetails,
-  payeeOf,
-  updatePayee,
-} from '../payees/payees';
-import { en, fr, inEach, type Words } from '../text/words';
+import { capLeftCents, payeeOf, updatePayee } from '../payees/payees';
 import { dayOf, instantOf } from '../time/paris';
 import { scheduledTransfersOf } from './orders';
 import { draftTransfer, obstacleTo, pay, payerAndPayee } from './pay';
+import { transferPrompt } from './prompt';
 import { refuse } from './refusals';
 import { readSchedule, waitingFor } from './schedule';
 import type { PayeeRow, TransferRow } from './tables';
@@ -37,56 +31,6 @@ const SCAM_WARNING: Warning = {
   en: 'This is a large sum for a payee you have just added. If someone is urging you on, even in Galet’s name, stop: it may be a scam.',
   fr: 'C’est une somme importante pour un bénéficiaire tout juste ajouté. Si quelqu’un vous presse, même au nom de Galet, arrêtez : c’est peut-être une arnaque.',
 };
-
-function whenItLeaves({
-  mode,
-  executeOn,
-  recurrence,
-  endDate,
-}: TransferRow): Words {
-  if (mode !== 'recurring') {
-    return mode === 'instant'
-      ? { en: 'Now', fr: 'Maintenant' }
-      : inEach(say => say.fullDay(executeOn));
-  }
-  const every =
-    recurrence === 'weekly'
-      ? { en: 'Weekly', fr: 'Chaque semaine' }
-      : { en: 'Monthly', fr: 'Chaque mois' };
-  return {
-    en: `${every.en} from ${en.fullDay(executeOn)}${endDate ? ` to ${en.fullDay(endDate)}` : ''}`,
-    fr: `${every.fr} à partir du ${fr.fullDay(executeOn)}${endDate ? `, jusqu’au ${fr.fullDay(endDate)}` : ''}`,
-  };
-}
-
-function promptFor(
-  transfer: TransferRow,
-  payee: PayeeRow,
-  warnings: Warning[],
-): Prompt {
-  const { amountCents, label } = transfer;
-  const labelRow: Detail[] = label
-    ? [[{ en: 'Label', fr: 'Libellé' }, label]]
-    : [];
-  return {
-    en: `Send ${en.euros(amountCents)} to ${payee.name}`,
-    fr: `Envoyer ${fr.euros(amountCents)} à ${payee.name}`,
-    details: [
-      [
-        { en: 'Amount', fr: 'Montant' },
-        inEach((_, language) => formatMoney(amountCents, language)),
-      ],
-      ...payeeDetails(payee),
-      ...labelRow,
-      [{ en: 'When', fr: 'Date' }, whenItLeaves(transfer)],
-      [
-        { en: 'Fee', fr: 'Frais' },
-        inEach((_, language) => formatMoney(0, language)),
-      ],
-    ],
-    warnings,
-  };
-}
 
 /** Scheduling is how a scammer would have a victim step round the new-payee cap. */
 async function looksLikeAScam(
@@ -177,7 +121,7 @@ export async function checkTransfer(
     transfer,
     payee,
     payerName: fullName(identity),
-    prompt: promptFor(transfer, payee, warnings),
+    prompt: transferPrompt(transfer, availableCents(account), warnings),
   };
 }
 
