@@ -20,19 +20,26 @@ export interface Sections {
   open(name: SectionName): void;
 }
 
+/** The customers in the shared queue, and the agent's own who have written since the last reply. */
+function useAwaitedAnswers(hasDesk: boolean): number {
+  const mine = useRemote(
+    listThreads,
+    hasDesk ? { query: { queue: 'mine' } } : null,
+  ).data;
+  const own = mine?.items.filter(line => line.waitingMinutes !== null) ?? [];
+  return (mine?.counts.waiting ?? 0) + own.length;
+}
+
 export function useSections(role: StaffRole): Sections {
   const names: readonly SectionName[] = BY_ROLE[role];
   const asked = useAddress().get('section');
-  const threads = useRemote(
-    listThreads,
-    names.includes('desk') ? { query: { queue: 'waiting' } } : null,
-  );
+  const desk = useAwaitedAnswers(names.includes('desk'));
   const reviews = useRemote(listReviews, names.includes('reviews') ? {} : null);
   return {
     names,
     current: names.find(name => name === asked) ?? BY_ROLE[role][0],
     waiting: {
-      desk: threads.data?.counts.waiting,
+      desk,
       reviews: reviews.data?.items.length,
     },
     open: name => location.assign(`#section=${name}`),

@@ -1,13 +1,13 @@
 import type { ComponentType, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { StaffMember } from '@galet/contract/api';
 import { FreshnessBanner } from '../../src/components/common/FreshnessBanner';
 import { RemoteStandIn } from '../../src/components/common/RemoteView';
 import { useLiveUpdates } from '../../src/hooks/data/useLiveUpdates';
 import { useIdleExpiry } from '../../src/hooks/session/useIdleExpiry';
-import { layout } from '../../src/theme/layout';
 import { colors } from '../../src/theme/tokens';
 import { Doorway } from '../components/frame/Doorway';
+import { Panes } from '../components/frame/Panes';
 import { TopBar } from '../components/frame/TopBar';
 import { useDeskActivity } from '../hooks/useDeskActivity';
 import { useDocumentTitle } from '../hooks/useDocumentTitle';
@@ -45,9 +45,9 @@ function Sections({ me }: { me: StaffMember }): ReactNode {
       <TopBar me={me} sections={sections} />
       <View role="main" style={styles.main}>
         <FreshnessBanner />
-        <ScrollView horizontal contentContainerStyle={layout.fill}>
+        <Panes>
           <Page />
-        </ScrollView>
+        </Panes>
       </View>
     </>
   );

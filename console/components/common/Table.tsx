@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { RowGroup } from '../../../src/components/common/Card';
 import { Row } from '../../../src/components/common/Layout';
 import { Text } from '../../../src/components/common/Text';
-import { sizes, spacing } from '../../../src/theme/tokens';
+import { radii, shadows, sizes, spacing } from '../../../src/theme/tokens';
+
+const SHARE_MIN_WIDTH = 100;
 
 type Cell = string | ReactElement;
 
@@ -54,17 +56,30 @@ function TableRow({ columns, cells, isHeader }: RowProps): ReactNode {
 
 export function Table({ label, columns, rows }: Props): ReactNode {
   const titles = columns.map(({ title }) => title);
+  const shares = columns.reduce((sum, { share = 1 }) => sum + share, 0);
   return (
-    <RowGroup role="table" aria-label={label}>
-      <TableRow columns={columns} cells={titles} isHeader />
-      {rows.map(({ key, cells }) => (
-        <TableRow key={key} columns={columns} cells={cells} />
-      ))}
-    </RowGroup>
+    <ScrollView
+      horizontal
+      tabIndex={0}
+      style={styles.scroller}
+      contentContainerStyle={[
+        styles.sheet,
+        { minWidth: shares * SHARE_MIN_WIDTH },
+      ]}
+    >
+      <RowGroup role="table" aria-label={label}>
+        <TableRow columns={columns} cells={titles} isHeader />
+        {rows.map(({ key, cells }) => (
+          <TableRow key={key} columns={columns} cells={cells} />
+        ))}
+      </RowGroup>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, borderRadius: radii.lg, boxShadow: shadows.card },
+  sheet: { flex: 1, flexDirection: 'column' },
   row: {
     minHeight: sizes.input + spacing.xs,
     paddingHorizontal: spacing.lg,

@@ -21,10 +21,10 @@ import { ThreadChat } from './ThreadChat';
 interface Props {
   line: ThreadSummary;
   queues: Queues;
-  onClosed(): void;
+  onLeave(): void;
 }
 
-export function ThreadPane({ line, queues, onClosed }: Props): ReactNode {
+export function ThreadPane({ line, queues, onLeave }: Props): ReactNode {
   const t = useWords();
   const { userId } = useSession();
   const thread = useThread(line.id, queues.lines);
@@ -40,14 +40,18 @@ export function ThreadPane({ line, queues, onClosed }: Props): ReactNode {
     }
   }, [isMine, show]);
 
+  const isAbandoned = status === 'waiting' && agentName !== null;
   const standing = isMine
     ? t('desk.status.mine')
-    : t(`desk.status.${status}`, { name: agentName });
+    : t(`desk.status.${isAbandoned ? 'abandoned' : status}`, {
+        name: agentName,
+      });
   return (
     <Pane
       title={line.customerName}
       caption={`${standing} · ${t(`languages.${language}`)}`}
       focused
+      onBack={onLeave}
       scroll={false}
       actions={
         <>
@@ -68,7 +72,7 @@ export function ThreadPane({ line, queues, onClosed }: Props): ReactNode {
               variant="secondary"
               compact
               onPress={() =>
-                closing.run({ params: { id } }).then(whenDone(onClosed))
+                closing.run({ params: { id } }).then(whenDone(onLeave))
               }
             />
           )}

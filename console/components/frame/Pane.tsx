@@ -1,8 +1,12 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../src/components/common/IconButton';
 import { Column, Row } from '../../../src/components/common/Layout';
 import { Text } from '../../../src/components/common/Text';
 import { colors, sizes, spacing } from '../../../src/theme/tokens';
+import { PANE_MIN_WIDTHS, useColumns } from '../../hooks/useColumns';
+import { useWords } from '../../hooks/useWords';
 
 interface Props {
   title: string;
@@ -11,6 +15,8 @@ interface Props {
   place?: 'start' | 'main' | 'end';
   /** Each time this turns true, the keyboard goes on from here. */
   focused?: boolean;
+  /** Offered when the queue has given way to this pane. */
+  onBack?(): void;
   /** At the end of the title's row. */
   actions?: ReactNode;
   /** Stays under the title. */
@@ -32,6 +38,8 @@ export function PaneFooter({ children }: { children: ReactNode }): ReactNode {
 /** One of a page's columns, each of which scrolls alone. */
 export function Pane(props: Props): ReactNode {
   const { title, place = 'main', focused, scroll = true } = props;
+  const t = useWords();
+  const columns = useColumns();
   const pane = useRef<View>(null);
   useEffect(() => {
     if (focused) {
@@ -45,9 +53,19 @@ export function Pane(props: Props): ReactNode {
       role="region"
       aria-label={title}
       tabIndex={-1}
-      style={[styles.pane, styles[place]]}
+      style={[
+        styles.pane,
+        columns > 1 ? styles[place] : !scroll && styles.stackedChat,
+      ]}
     >
       <Row gap="sm" style={[styles.strip, styles.title]}>
+        {props.onBack && columns < 3 && (
+          <IconButton
+            icon={ArrowLeft}
+            label={t('translation:common.back')}
+            onPress={props.onBack}
+          />
+        )}
         <Column gap="none" fill>
           <Text variant="heading" heading={2} numberOfLines={2}>
             {title}
@@ -80,9 +98,20 @@ export function Pane(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   pane: { borderColor: colors.border },
-  start: { width: '24%', minWidth: 300, maxWidth: 380, borderRightWidth: 1 },
-  main: { flex: 1, minWidth: 380 },
-  end: { width: '28%', minWidth: 340, maxWidth: 440, borderLeftWidth: 1 },
+  start: {
+    width: '24%',
+    minWidth: PANE_MIN_WIDTHS.start,
+    maxWidth: 380,
+    borderRightWidth: 1,
+  },
+  main: { flex: 1, minWidth: PANE_MIN_WIDTHS.main },
+  end: {
+    width: '28%',
+    minWidth: PANE_MIN_WIDTHS.end,
+    maxWidth: 440,
+    borderLeftWidth: 1,
+  },
+  stackedChat: { height: 560 },
   strip: {
     paddingHorizontal: spacing.gutter,
     borderColor: colors.border,

@@ -10,6 +10,7 @@ import { Text } from '../../../src/components/common/Text';
 import { Touchable } from '../../../src/components/common/Touchable';
 import { useSession } from '../../../src/hooks/session/useSession';
 import { colors, radii, sizes, spacing } from '../../../src/theme/tokens';
+import { useColumns } from '../../hooks/useColumns';
 import type { Sections } from '../../hooks/useSections';
 import { useWords } from '../../hooks/useWords';
 import { Brand } from './Brand';
@@ -46,23 +47,34 @@ export function TopBar(props: {
 }): ReactNode {
   const t = useWords();
   const session = useSession();
+  const columns = useColumns();
+  const links = <SectionLinks {...props.sections} />;
   return (
-    <Row role="banner" gap="lg" style={styles.bar}>
-      <Brand />
-      <SectionLinks {...props.sections} />
-      <Row>
-        <LanguagePill />
-        <Column gap="none" style={styles.me}>
-          <Text variant="strong" numberOfLines={1}>
-            {props.me.name}
-          </Text>
-          <Text variant="caption" color="secondary">
-            {t(`roles.${props.me.role}.name`)}
-          </Text>
-        </Column>
-        <IconButton icon={LogOut} label={t('signOut')} onPress={session.end} />
+    <Column role="banner" gap="xs" style={styles.bar}>
+      <Row gap="lg" justify="space-between">
+        <Brand />
+        {columns === 3 && links}
+        <Row>
+          <LanguagePill />
+          {columns > 1 && (
+            <Column gap="none" style={styles.me}>
+              <Text variant="strong" numberOfLines={1}>
+                {props.me.name}
+              </Text>
+              <Text variant="caption" color="secondary">
+                {t(`roles.${props.me.role}.name`)}
+              </Text>
+            </Column>
+          )}
+          <IconButton
+            icon={LogOut}
+            label={t('signOut')}
+            onPress={session.end}
+          />
+        </Row>
       </Row>
-    </Row>
+      {columns < 3 && <Row>{links}</Row>}
+    </Column>
   );
 }
 

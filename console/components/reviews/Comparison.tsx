@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import type { Review } from '@galet/contract/api';
 import { ChoiceList } from '../../../src/components/common/ChoiceList';
-import { Column, Row } from '../../../src/components/common/Layout';
 import { Notice } from '../../../src/components/common/Notice';
 import { Section } from '../../../src/components/common/Section';
 import { useWords } from '../../hooks/useWords';
+import { Halves } from '../common/Halves';
 import { DeclaredIdentity } from './DeclaredIdentity';
 import { PhotoPair } from './PhotoPair';
 
@@ -36,18 +36,14 @@ export function Comparison(props: Props): ReactNode {
   const { review } = props;
   return (
     <>
-      <Row gap="lg" align="flex-start">
-        <Column fill>
-          <Section title={t('reviews.sent')}>
-            <PhotoPair photos={review.photos} />
-          </Section>
-        </Column>
-        <Column fill>
-          <Section title={t('reviews.onFile')}>
-            <PhotosOnFile {...props} />
-          </Section>
-        </Column>
-      </Row>
+      <Halves>
+        <Section title={t('reviews.sent')}>
+          <PhotoPair photos={review.photos} />
+        </Section>
+        <Section title={t('reviews.onFile')}>
+          <PhotosOnFile {...props} />
+        </Section>
+      </Halves>
       <DeclaredIdentity review={review} />
       {review.candidates.length > 0 && (
         <Section title={t('reviews.candidates')}>

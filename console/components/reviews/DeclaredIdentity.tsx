@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import type { Review } from '@galet/contract/api';
 import { PLAN_NAMES } from '@galet/contract/plans';
 import { DetailRows } from '../../../src/components/common/DetailRows';
-import { Column, Row } from '../../../src/components/common/Layout';
 import { useFormat } from '../../../src/hooks/common/useFormat';
 import { useCountries } from '../../../src/hooks/form/useCountries';
 import { useWords } from '../../hooks/useWords';
+import { Halves } from '../common/Halves';
 
 /** What the person typed, to hold against their ID. */
 export function DeclaredIdentity({ review }: { review: Review }): ReactNode {
@@ -32,13 +32,9 @@ export function DeclaredIdentity({ review }: { review: Review }): ReactNode {
     { label: t('person.plan'), value: applicant && PLAN_NAMES[applicant.plan] },
   ];
   return (
-    <Row gap="lg" align="flex-start">
-      <Column fill>
-        <DetailRows rows={onTheId} />
-      </Column>
-      <Column fill>
-        <DetailRows rows={others} />
-      </Column>
-    </Row>
+    <Halves>
+      <DetailRows rows={onTheId} />
+      <DetailRows rows={others} />
+    </Halves>
   );
 }

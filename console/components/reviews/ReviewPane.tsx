@@ -10,16 +10,24 @@ import { DeclaredIdentity } from './DeclaredIdentity';
 import { PhotoPair } from './PhotoPair';
 import { Verdicts } from './Verdicts';
 
-export function ReviewPane({ line }: { line: ReviewSummary }): ReactNode {
+interface Props {
+  line: ReviewSummary;
+  onLeave(): void;
+}
+
+export function ReviewPane({ line, onLeave }: Props): ReactNode {
   const t = useWords();
   const format = useFormat();
   const remote = useIdentityReview(line.id);
-  const [customerId, setCustomerId] = useState<string>();
+  const [chosenId, setChosenId] = useState<string>();
+  const candidates = remote.data?.candidates ?? [];
+  const customerId = candidates.length === 1 ? candidates[0]?.id : chosenId;
   return (
     <Pane
       title={line.name}
       caption={`${t(`reviews.kinds.${line.kind}`)} · ${format.instant(line.submittedAt)}`}
       focused
+      onBack={onLeave}
       footer={
         remote.data && <Verdicts review={remote.data} customerId={customerId} />
       }
@@ -30,7 +38,7 @@ export function ReviewPane({ line }: { line: ReviewSummary }): ReactNode {
             <Comparison
               review={review}
               chosenId={customerId}
-              onChoose={setCustomerId}
+              onChoose={setChosenId}
             />
           ) : (
             <>
