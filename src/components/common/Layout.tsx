@@ -5,6 +5,8 @@ import { spacing, type Space } from '../../theme/tokens';
 
 export interface LayoutProps extends ViewProps {
   gap?: Space;
+  /** Between the lines of a row that wraps. By default, the same. */
+  rowGap?: Space;
   align?: FlexStyle['alignItems'];
   justify?: FlexStyle['justifyContent'];
   fill?: boolean;
@@ -12,6 +14,7 @@ export interface LayoutProps extends ViewProps {
 
 export function Column({
   gap = 'md',
+  rowGap = gap,
   align,
   justify,
   fill,
@@ -22,7 +25,12 @@ export function Column({
     <View
       {...rest}
       style={[
-        { gap: spacing[gap], alignItems: align, justifyContent: justify },
+        {
+          columnGap: spacing[gap],
+          rowGap: spacing[rowGap],
+          alignItems: align,
+          justifyContent: justify,
+        },
         fill && layout.fill,
         style,
       ]}

@@ -38,21 +38,25 @@ export function TierCard({ plan, leading, children }: Props): ReactNode {
 
   return (
     <TierSurface plan={plan}>
-      <Column gap="xs">
-        <Row gap="sm" justify="space-between" wrap>
-          <Row gap="sm">
-            {leading}
-            <Text variant="title" color={accent}>
-              {PLAN_NAMES[plan]}
+      <Column gap="sm">
+        <Column gap="xs">
+          <Row gap="sm" justify="space-between" wrap>
+            <Row gap="sm">
+              {leading}
+              <Text variant="title" color={accent}>
+                {PLAN_NAMES[plan]}
+              </Text>
+            </Row>
+            <Text variant="heading" color={accent}>
+              {t('tiers.price', {
+                amount: format.euros(terms.monthlyFeeCents),
+              })}
             </Text>
           </Row>
-          <Text variant="heading" color={accent}>
-            {t('tiers.price', { amount: format.euros(terms.monthlyFeeCents) })}
-          </Text>
-        </Row>
-        <Text color="onDark">{t(`tiers.pitch.${plan}`)}</Text>
+          <Text color="onDark">{t(`tiers.pitch.${plan}`)}</Text>
+        </Column>
+        <TickList lines={features} color="onDark" tickColor={accent} />
       </Column>
-      <TickList lines={features} color="onDark" tickColor={accent} />
       {children}
     </TierSurface>
   );

@@ -66,7 +66,7 @@ export function BalanceCard({ home, updatedAt }: Props): ReactNode {
           color="onDark"
           testID="balance"
         />
-        <Row gap="none" wrap style={styles.asides}>
+        <Row rowGap="none" wrap>
           {home.balanceCents !== home.availableCents && (
             <Aside label={t('home.booked')} cents={home.balanceCents} />
           )}
@@ -92,7 +92,6 @@ export function BalanceCard({ home, updatedAt }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  asides: { columnGap: spacing.md },
   iban: {
     flexDirection: 'row',
     alignItems: 'center',

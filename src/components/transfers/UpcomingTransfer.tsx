@@ -36,7 +36,7 @@ export function UpcomingTransfer({
         cents={transfer.amountCents}
         onPress={() => navigation.navigate('TransferDetail', { id })}
       />
-      <Row gap="none" wrap style={styles.changes}>
+      <Row gap="sm" rowGap="none" wrap style={styles.changes}>
         {changesOpenTo(transfer).map(change => (
           <Chip
             key={change}
@@ -60,7 +60,6 @@ export function UpcomingTransfer({
 
 const styles = StyleSheet.create({
   changes: {
-    columnGap: spacing.sm,
     marginTop: -spacing.sm,
     paddingBottom: spacing.sm,
     paddingLeft: spacing.lg + sizes.tile + spacing.md,

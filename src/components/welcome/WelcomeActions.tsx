@@ -9,6 +9,7 @@ import { useOfflineUnlock } from '../../hooks/session/useOfflineUnlock';
 import { useSession } from '../../hooks/session/useSession';
 import { useToken } from '../../hooks/session/useToken';
 import { useWelcomeSignIn } from '../../hooks/session/useWelcomeSignIn';
+import { spacing } from '../../theme/tokens';
 import { Button, type ButtonProps } from '../common/Button';
 import { Row } from '../common/Layout';
 import { Notice } from '../common/Notice';
@@ -65,13 +66,18 @@ export function WelcomeActions(): ReactNode {
           />
         </View>
       </Row>
-      <Button
-        label={t('welcome.recover')}
-        variant="quiet"
-        onPress={() => navigation.navigate('Recovery')}
-      />
+      <View style={styles.link}>
+        <Button
+          label={t('welcome.recover')}
+          variant="quiet"
+          onPress={() => navigation.navigate('Recovery')}
+        />
+      </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({ half: { flexGrow: 1, maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  half: { flexGrow: 1, maxWidth: '100%' },
+  link: { marginTop: -spacing.xs, marginBottom: -spacing.md },
+});

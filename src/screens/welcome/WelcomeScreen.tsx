@@ -4,7 +4,7 @@ import { PLAN_CODES } from '@galet/contract/plans';
 import { Appear } from '../../components/common/Appear';
 import { Frame } from '../../components/common/Frame';
 import { LanguagePill } from '../../components/common/LanguagePill';
-import { Row } from '../../components/common/Layout';
+import { Column, Row } from '../../components/common/Layout';
 import { Mark } from '../../components/common/Mark';
 import { Footer } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
@@ -35,17 +35,19 @@ export function WelcomeScreen({
         </Footer>
       }
     >
-      <Text variant="title">{t('welcome.line')}</Text>
-      {PLAN_CODES.map((plan, order) => (
-        <Appear key={plan} order={order}>
-          <Touchable
-            accessibilityHint={t('welcome.open')}
-            onPress={() => navigation.navigate('Onboarding', { plan })}
-          >
-            <TierCard plan={plan} />
-          </Touchable>
-        </Appear>
-      ))}
+      <Column>
+        <Text variant="title">{t('welcome.line')}</Text>
+        {PLAN_CODES.map((plan, order) => (
+          <Appear key={plan} order={order}>
+            <Touchable
+              accessibilityHint={t('welcome.open')}
+              onPress={() => navigation.navigate('Onboarding', { plan })}
+            >
+              <TierCard plan={plan} />
+            </Touchable>
+          </Appear>
+        ))}
+      </Column>
     </Frame>
   );
 }
