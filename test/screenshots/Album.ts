@@ -73,7 +73,7 @@ export class Album {
       sheet,
       `<!doctype html>
       <body style="display: grid; grid: auto-flow / repeat(${LANGUAGES.length * FORMATS.length}, auto);
-        gap: 0 24px; width: max-content; margin: 24px; zoom: 0.7;
+        gap: 0 24px; width: max-content; margin: 24px;
         background: #334155; color: white; font: 20px sans-serif">${figures.join('')}`,
     );
     await page.goto(pathToFileURL(sheet).href);

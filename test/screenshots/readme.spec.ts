@@ -7,10 +7,6 @@ import { Visitor, type Step, type Who } from './Visitor';
 const MAX_BYTES = 400_000;
 const STRIP_WIDTH = 2000;
 
-function ask(question: string): Step[] {
-  return [type('assistant.ask', question), 'chat.send'];
-}
-
 const SCENES: [Who, Step[]][] = [
   ['nobody', SCREENS.Welcome.path],
   ['middle', SCREENS.Home.path],
@@ -20,9 +16,9 @@ const SCENES: [Who, Step[]][] = [
     'middle',
     [
       ...SCREENS.Assistant.path,
-      'assistant.examples.spending',
-      ...ask('What payments are coming up?'),
-      ...ask('Can I afford a €300 bike?'),
+      'assistant.examples.upcoming',
+      type('assistant.ask', 'How much on groceries this month?'),
+      'chat.send',
     ],
   ],
 ];
@@ -34,6 +30,7 @@ test('docs/screens.png', async ({ browser }) => {
     deviceScaleFactor: 2,
   });
   const { page } = visitor;
+  await page.clock.setSystemTime((await visitor.bank.now()).toJSDate());
   let phones = '';
   for (const [who, path] of SCENES) {
     await visitor.enterAs(who);
@@ -45,7 +42,7 @@ test('docs/screens.png', async ({ browser }) => {
   await page.setContent(`
     <style>
       main { display: flex; gap: 28px; width: max-content; padding: 36px; background: #e8ecf7 }
-      img { border: 10px solid #0b1120; border-radius: 54px; background: #0b1120 }
+      img { width: 390px; border: 10px solid #0b1120; border-radius: 54px; background: #0b1120 }
     </style>
     <main>${phones}</main>`);
   const { size } = await sharp(await page.locator('main').screenshot())

@@ -96,7 +96,12 @@ export const SCREENS: Record<ScreenName, Visit> = {
       details: ['cards.details.show'],
       loss: ['cards.details.hide', 'cards.loss.title'],
     },
-    empty: { blocked: ['cards.block.title'], order: ['cards.order.title'] },
+    empty: {
+      blocked: ['cards.block.title'],
+      order: ['cards.order.title'],
+      posted: ['common.confirm', 'cards.kind.physical'],
+      activation: ['cards.activation.title'],
+    },
   },
   Limits: { path: ['tabs.Cards', 'limits.title'] },
   PaymentCheck: {

@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import journeys from '../../playwright.config.mjs';
+import journeys from '../../playwright.config';
 
 export default defineConfig({
   globalSetup: './startDemoBank.ts',

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
 
-function findChromium() {
+function findChromium(): string | undefined {
   return (process.env.PATH ?? '')
     .split(delimiter)
     .flatMap(folder =>
