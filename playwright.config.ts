@@ -1,17 +1,5 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
-
-function findChromium(): string | undefined {
-  return (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap(folder =>
-      ['chromium', 'chromium-browser', 'google-chrome'].map(name =>
-        join(folder, name),
-      ),
-    )
-    .find(existsSync);
-}
+import { CHROMIUM } from './dev/chromium';
 
 export default defineConfig({
   testDir: 'test/journeys',
@@ -28,12 +16,6 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-      args: [
-        '--disable-background-networking',
-        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
-      ],
-    },
+    launchOptions: CHROMIUM,
   },
 });
