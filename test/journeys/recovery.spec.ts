@@ -102,3 +102,11 @@ test('without the code, photos that staff approve recover the account under a ne
   await phone.sees('Your account was just recovered');
   expect((await bank.call(noor, 'GET /me')).phone).toBe('+33781990011');
 });
+
+test('Recovery leads to the emergency page', async ({ bank, phone, page }) => {
+  await phone.open();
+  await phone.tap('Lost your passkey?');
+  const opened = page.waitForEvent('popup');
+  await phone.tap('Open the emergency page');
+  await expect(await opened).toHaveURL(`${bank.url}/emergency`);
+});

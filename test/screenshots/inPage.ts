@@ -10,7 +10,12 @@ export async function becomeStill() {
     childList: true,
     attributes: true,
   });
-  while (quietFrames++ < 2) {
+  // A sheet stays transparent for a moment before it fades in.
+  const awaitsSheet = () =>
+    document
+      .querySelector('[aria-modal] h1')
+      ?.checkVisibility({ opacityProperty: true }) === false;
+  while (awaitsSheet() || quietFrames++ < 2) {
     await new Promise(requestAnimationFrame);
     await new Promise(resolve => setTimeout(resolve));
   }
