@@ -5,7 +5,6 @@ test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 test('a payment shows live, once from pending to booked', async ({
   bank,
   phone,
-  page,
 }) => {
   const alex = await bank.openCustomer({ balanceCents: 200_00 });
   await phone.signIn(alex);

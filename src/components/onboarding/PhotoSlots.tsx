@@ -41,6 +41,7 @@ function Slot({ capture, kind }: Props & { kind: PhotoKind }): ReactNode {
       </Row>
       {photo && (
         <Image
+          role="img"
           aria-label={title}
           source={{ uri: photo.uri }}
           resizeMode="contain"
