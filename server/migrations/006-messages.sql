@@ -36,6 +36,7 @@ create table support_threads (
   agent_id uuid references staff,
   preview text not null,
   waiting_since timestamptz,
+  attended_at timestamptz,
   closed_at timestamptz
 );
 create index on support_threads (customer_id);

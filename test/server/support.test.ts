@@ -176,4 +176,9 @@ test('a thread that its agent has left unanswered goes back to the others', asyn
     expect.objectContaining({ id, status: 'waiting' }),
   );
   await colleague.call('POST /staff/threads/:id/claim', { params: { id } });
+  expect(
+    await (
+      await backend.staff('agent')
+    ).refusal('POST /staff/threads/:id/claim', { params: { id } }),
+  ).toBe('409 thread_taken');
 });

@@ -6,6 +6,8 @@ export interface SupportTables {
     'id' | 'customerId' | 'status' | 'agentId' | 'preview'
   > & {
     waitingSince: Date | null;
+    /** When its agent last acted on it. */
+    attendedAt: Date | null;
     closedAt: Date | null;
   };
   supportMessages: {

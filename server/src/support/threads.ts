@@ -44,8 +44,13 @@ function abandonedBefore(now: Date): Date {
   return after(now, { minutes: -TERMS.staffIdleMinutes });
 }
 
-function isAbandoned({ waitingSince }: ThreadRow, now: Date): boolean {
-  return waitingSince !== null && waitingSince < abandonedBefore(now);
+function isAbandoned(
+  { waitingSince, attendedAt }: ThreadRow,
+  now: Date,
+): boolean {
+  return [waitingSince, attendedAt].every(
+    instant => instant !== null && instant < abandonedBefore(now),
+  );
 }
 
 async function summariesWhere(
@@ -85,7 +90,8 @@ export async function listThreads(
   queue: ThreadQueue,
 ): Promise<Answer<'GET /staff/threads'>> {
   const waiting = sql`status in ('waiting', 'claimed')
-    and (agent_id is null or (agent_id <> ${agentId} and waiting_since < ${abandonedBefore(reader.now)}))`;
+    and (agent_id is null or (agent_id <> ${agentId} and waiting_since is not null
+      and greatest(waiting_since, attended_at) < ${abandonedBefore(reader.now)}))`;
   const mine = sql`status = 'claimed' and agent_id = ${agentId}`;
   const clauses = {
     waiting: sql`${waiting} order by waiting_since`,
@@ -159,7 +165,7 @@ async function actOn(
   }
   await tx.db
     .updateTable('supportThreads')
-    .set({ status: 'claimed', agentId, ...change })
+    .set({ status: 'claimed', agentId, attendedAt: tx.now, ...change })
     .where('id', '=', id)
     .execute();
   return thread;
