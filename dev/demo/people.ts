@@ -100,7 +100,6 @@ export const PEOPLE: Persona[] = [
     abroad: NEW_YORK,
     goals: [
       { kind: 'spend_cap', category: 'restaurants', amountCents: 250_00 },
-      { kind: 'save_target', amountCents: 400_00 },
     ],
   },
   {
