@@ -67,9 +67,9 @@ async function attempt<Result>(
       announce: (audience, ...topics) => changes.push([audience, topics]),
     });
     await bank.jobs.insert(jobs, sendAhead);
-    await sendAhead('commit');
-    if (earlyFailure) {
-      throw earlyFailure;
+    // After a failed statement, PostgreSQL answers a COMMIT with ROLLBACK rather than an error.
+    if ((await send(client, 'commit', [])).command !== 'COMMIT') {
+      throw new Error('The transaction was rolled back');
     }
     bank.jobs.wake(jobs);
     changes.forEach(([audience, topics]) =>
