@@ -32,6 +32,7 @@ function PhotoCard({ id, kind }: Photo): ReactNode {
       <Column align="center" justify="center" style={styles.frame}>
         {uri && (
           <Image
+            role="img"
             source={{ uri }}
             aria-label={name}
             resizeMode="contain"
