@@ -7,9 +7,8 @@ import type {
   RouteName,
   Sent,
 } from '@galet/contract/api';
-import { Refusal, type Grounds } from '@galet/server/http/Refusal';
 import type { SoftwarePasskeys } from './SoftwarePasskeys';
-import type { Incoming, Transport } from './transports';
+import { refusalFrom, type Incoming, type Transport } from './transports';
 
 export interface Input<Name extends RouteName> {
   params?: Sent<Name, 'params'>;
@@ -108,13 +107,7 @@ export class Caller {
   ): Promise<Answer<Name>> {
     const { status, body } = await this.attempt(name, input);
     if (status >= 400) {
-      const { code, message, field } = body as RefusalBody;
-      throw new Refusal(code, {
-        status: status as Grounds['status'],
-        en: message,
-        fr: message,
-        field,
-      });
+      throw refusalFrom(status, body as RefusalBody);
     }
     return body as Answer<Name>;
   }

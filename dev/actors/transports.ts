@@ -1,6 +1,8 @@
 import { randomInt } from 'node:crypto';
 import type { FastifyInstance, InjectOptions } from 'fastify';
 import { Agent, util, type Dispatcher } from 'undici';
+import type { RefusalBody } from '@galet/contract/api';
+import { Refusal, type Grounds } from '@galet/server/http/Refusal';
 
 export interface Outgoing {
   method: string;
@@ -16,6 +18,19 @@ export interface Incoming {
 }
 
 export type Transport = (request: Outgoing) => Promise<Incoming>;
+
+/** A refusal that came over the wire, to throw on or to pass to the sandbox's own caller. */
+export function refusalFrom(
+  status: number,
+  { code, message, field }: RefusalBody,
+): Refusal {
+  return new Refusal(code, {
+    status: status as Grounds['status'],
+    en: message,
+    fr: message,
+    field,
+  });
+}
 
 const connections = new Agent({ headersTimeout: 20_000 });
 

@@ -47,7 +47,7 @@ export async function startOutsideWorld(
     store,
     WALL_CLOCK,
     url,
-    signedDelivery(toBank, SANDBOX_SETTINGS.processorEventSecret),
+    signedDelivery(toBank),
   );
   const sms = new SmsOutbox(store, WALL_CLOCK);
 

@@ -13,7 +13,7 @@ import { MovableClock } from './MovableClock';
 import { Sandbox } from './Sandbox';
 import { serveSandbox } from './serveSandbox';
 import { SmsOutbox } from './SmsOutbox';
-import { REQUEST_SECRET, SANDBOX_SETTINGS, standInParts } from './standInParts';
+import { REQUEST_SECRET, standInParts } from './standInParts';
 import { openSandboxStore } from './store';
 
 /** An iPhone signs with the domain alone, which suits every port. */
@@ -60,7 +60,7 @@ export async function startSandbox({
     store,
     clock,
     `${url}/simulator`,
-    signedDelivery(overHttp(url), SANDBOX_SETTINGS.processorEventSecret),
+    signedDelivery(overHttp(url)),
   );
   const { app, bank } = await buildServer(
     {

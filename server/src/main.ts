@@ -1,10 +1,10 @@
 import { buildServer } from './buildServer';
 import { runDueEveryMinute } from './due/everyMinute';
-import { refuseRequest } from './http/refusals';
 import { serveConsole } from './production/console';
 import { readEnvironment, ServerEnvironment } from './production/environment';
 import { LOGGER, monitor } from './production/monitoring';
 import { productionParts } from './production/parts';
+import { requireHttps } from './production/requireHttps';
 
 const DRAIN_MS = 25_000;
 
@@ -25,13 +25,7 @@ const server = await buildServer(
 });
 const { app, bank } = server;
 
-app.addHook('onRequest', (request, _, done) => {
-  done(
-    request.protocol === 'https' || request.url === '/health'
-      ? undefined
-      : refuseRequest('https_required'),
-  );
-});
+app.addHook('onRequest', requireHttps);
 await monitor(server, env.METRICS_HOST, env.METRICS_PORT);
 await app.listen({ host: env.HOST, port: env.PORT });
 const stopDueWork = runDueEveryMinute(bank);

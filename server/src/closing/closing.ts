@@ -102,8 +102,8 @@ export async function withdrawClosing(
   tx: Tx,
   customerId: string,
 ): Promise<void> {
-  const { books, account } = await openCustomerBooks(tx, customerId);
-  books.save(
+  const { account } = await openCustomerBooks(tx, customerId);
+  tx.write(
     tx.db
       .updateTable('accounts')
       .set({ status: 'open' })

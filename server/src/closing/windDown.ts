@@ -35,7 +35,8 @@ async function stopEverything(books: Books, customerId: string): Promise<void> {
     await windUpSavings(books, savings);
   }
   collectOwedFee(books, account, `closing:${customerId}`);
-  books.save(
+  books.save();
+  tx.write(
     tx.db
       .updateTable('accounts')
       .set({ status: 'closed', closedOn: dayOf(tx.now) })

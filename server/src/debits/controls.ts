@@ -52,13 +52,13 @@ export async function refuseDebit(
   customerId: string,
   id: string,
 ): Promise<Debit> {
-  const books = await openBooks(tx, [customerId]);
+  await openBooks(tx, [customerId]);
   const debit = await debitOf(tx, id);
   if (debit.status !== 'upcoming') {
     throw refuse('debit_not_upcoming');
   }
   const ending = returnDebit(tx, debit, 'refused');
-  books.save(...updateRows('debits', [ending]));
+  tx.write(...updateRows('debits', [ending]));
   tx.announce(customerId, 'debits', 'transfers', 'coach');
   return { ...debit, ...ending };
 }

@@ -1,7 +1,7 @@
-import type { Insertable } from 'kysely';
+import type { Insertable, RawBuilder } from 'kysely';
 import type { Tx } from '../bank';
 import { insertRows, updateRows } from '../db/bulk';
-import { atOnce, inOrder, type Statement } from '../db/statements';
+import { atOnce, inOrder } from '../db/statements';
 import { refusals } from '../http/Refusal';
 import { found } from '../http/refusals';
 import { dayOf } from '../time/paris';
@@ -132,8 +132,8 @@ export class Books {
     return paid;
   }
 
-  /** Writes everything, then the caller's own statements. */
-  save(...statements: Statement[]): void {
+  /** Writes everything in one statement, with the caller's own rows. */
+  save(...others: RawBuilder<unknown>[]): void {
     const { tx } = this;
     const balances = Array.from(this.changed, account => {
       const {
@@ -150,7 +150,7 @@ export class Books {
         account.kind === 'savings' ? 'savings' : 'coach',
       );
       if (account.kind === 'current' && account.status !== 'open') {
-        statements.push(...nudgeClosing(tx, customerId));
+        nudgeClosing(tx, customerId);
       }
       return { id, balanceCents, heldCents, owedCents, interestBasis };
     });
@@ -160,7 +160,7 @@ export class Books {
       ...insertRows('postings', this.postings),
       ...updateRows('accounts', balances),
     ];
-    tx.write(...atOnce([...ledger, ...rows]), ...digests, ...statements);
+    tx.write(...atOnce([...ledger, ...rows, ...others]), ...digests);
     this.changed.clear();
     this.entries = [];
     this.postings = [];

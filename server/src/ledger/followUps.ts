@@ -1,5 +1,4 @@
 import type { Tx } from '../bank';
-import type { Statement } from '../db/statements';
 import type { Job } from '../jobs/job';
 
 /** Spending that is new or has changed, for the coach to weigh after the payment is answered. */
@@ -17,15 +16,15 @@ export const CLOSING_CHANGED: Job<{ customerId: string }> = {
 };
 
 /** In due work the closing falls due too, at that same instant; a job would run at today's date. */
-export function nudgeClosing(tx: Tx, customerId: string): Statement[] {
+export function nudgeClosing(tx: Tx, customerId: string): void {
   if (tx.backdated) {
-    return [
+    tx.write(
       tx.db
         .updateTable('closings')
         .set({ retryAt: tx.now })
         .where('id', '=', customerId),
-    ];
+    );
+  } else {
+    tx.enqueue(CLOSING_CHANGED, { customerId });
   }
-  tx.enqueue(CLOSING_CHANGED, { customerId });
-  return [];
 }

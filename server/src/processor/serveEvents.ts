@@ -26,6 +26,7 @@ export async function serveProcessorEvents(
   handlers: EventHandlers,
 ): Promise<void> {
   const signer = createSigner(bank.settings.processorEventSecret);
+  const schema = z.compile(ProcessorEvent);
   const receive = createInbox(bank, handlers);
 
   // The signature is over the text as sent.
@@ -37,13 +38,13 @@ export async function serveProcessorEvents(
 
   app.post<{ Body?: string }>(
     '/processor/events',
-    { config: { swaggerTransform } },
+    { config: { swaggerTransform }, childLoggerFactory: logger => logger },
     async ({ body = '', headers }): Promise<EventAnswer> => {
       const fault = signer.faultOf(body, headers);
       if (fault) {
         throw refuse('bad_signature', fault);
       }
-      const event = ProcessorEvent.safeParse(parseJson(body));
+      const event = schema.safeParse(parseJson(body));
       if (!event.success) {
         throw refuse('malformed_event', z.prettifyError(event.error));
       }

@@ -90,7 +90,8 @@ export const payYearlyInterest = dueWork(
       };
       return cents > 0 ? [alert] : [];
     });
-    books.save(
+    books.save();
+    tx.write(
       tx.db
         .updateTable('savings')
         .set({ interestAt: nextYearEnd(tx.now) })

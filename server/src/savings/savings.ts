@@ -93,7 +93,7 @@ export async function openSavings(
 ): Promise<SavingsAccount> {
   const { books, account } = await openCustomerBooks(tx, customerId);
   if (!books.openSavings(customerId)) {
-    books.save(
+    tx.write(
       tx.db
         .insertInto('accounts')
         .values(newAccount(tx, customerId, 'savings', account.planCode))
@@ -198,7 +198,8 @@ export async function windUpSavings(
     `savings:${cause}`,
     'from_savings',
   );
-  books.save(
+  books.save();
+  tx.write(
     tx.db
       .updateTable('accounts')
       .set({ status: 'closed', closedOn: today })

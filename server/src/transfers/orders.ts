@@ -49,7 +49,7 @@ async function reschedule(
   id: string,
   change: (transfer: TransferRow) => TransferRow,
 ): Promise<TransferRow> {
-  const books = await openBooks(tx, [customerId]);
+  await openBooks(tx, [customerId]);
   const transfer = await transferOf(tx, id);
   if (transfer.status === 'cancelled') {
     return transfer;
@@ -58,7 +58,7 @@ async function reschedule(
     throw refuse('too_late_to_cancel');
   }
   const changed = change(transfer);
-  books.save(...updateRows('transfers', [changed]));
+  tx.write(...updateRows('transfers', [changed]));
   tx.announce(customerId, 'transfers', 'account', 'coach');
   return changed;
 }

@@ -9,7 +9,7 @@ import { dueWork } from '../due/dueWork';
 import { eachJob } from '../jobs/job';
 import { currentAccount } from '../ledger/accounts';
 import { openBooks, type Books } from '../ledger/Books';
-import { CLOSING_CHANGED } from '../ledger/followUps';
+import { nudgeClosing } from '../ledger/followUps';
 import { collectOwedFee } from '../plans/owedFee';
 import type { EventOf } from '../processor/events';
 import { oneByOne } from '../processor/inbox';
@@ -72,7 +72,7 @@ async function settlePayout(
       ...updateRows('transfers', [{ id, status: 'done', askAt: null }]),
     );
     if (books.current(customerId).status === 'closing') {
-      tx.enqueue(CLOSING_CHANGED, { customerId });
+      nudgeClosing(tx, customerId);
     }
   }
 }

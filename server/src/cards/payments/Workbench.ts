@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { raiseAlerts, type NewAlert } from '../../alerts/raise';
 import type { Tx } from '../../bank';
 import { anyOf, insertRows, updateRows } from '../../db/bulk';
-import { atOnce, inOrder } from '../../db/statements';
+import { inOrder } from '../../db/statements';
 import {
   lockAccounts,
   type Account,
@@ -116,17 +116,15 @@ export class Workbench {
       },
     );
     this.books.save(
-      ...atOnce([
-        ...insertRows(
-          'cardPayments',
-          started.map(({ payment }) => payment),
-        ),
-        ...updateRows(
-          'cardPayments',
-          stored.map(({ payment }) => payment),
-        ),
-        ...updateRows('cards', usage),
-      ]),
+      ...insertRows(
+        'cardPayments',
+        started.map(({ payment }) => payment),
+      ),
+      ...updateRows(
+        'cardPayments',
+        stored.map(({ payment }) => payment),
+      ),
+      ...updateRows('cards', usage),
     );
     await raiseAlerts(tx, ...this.alerts);
   }
