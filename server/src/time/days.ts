@@ -23,9 +23,9 @@ export function dayOfMonthOf(day: string): number {
 }
 
 export function shiftMonth(month: string, count: number): string {
-  const first = new Date(firstDayOf(month));
-  first.setUTCMonth(first.getUTCMonth() + count);
-  return monthOf(first.toISOString());
+  const index =
+    Number(month.slice(0, 4)) * 12 + Number(month.slice(5)) - 1 + count;
+  return `${Math.floor(index / 12)}-${String((index % 12) + 1).padStart(2, '0')}`;
 }
 
 export function firstDayOf(month: string): string {
@@ -33,7 +33,10 @@ export function firstDayOf(month: string): string {
 }
 
 export function lastDayOf(month: string): string {
-  return addDays(firstDayOf(shiftMonth(month, 1)), -1);
+  const last = new Date(
+    Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5)), 0),
+  );
+  return `${month}-${last.getUTCDate()}`;
 }
 
 export function firstOfNextMonth(day: string): string {
