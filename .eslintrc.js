@@ -45,6 +45,7 @@ module.exports = {
     ],
   },
   overrides: [
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     {
       files: ['*.ts', '*.tsx'],
       excludedFiles: ['test/**'],

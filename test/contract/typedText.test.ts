@@ -41,10 +41,9 @@ test('one wrong digit is always caught', () => {
 
 test('random text is never an IBAN', () => {
   fc.assert(
-    fc.property(
-      fc.string({ unit: 'binary' }),
-      text => void expect(parseIban(`FR${text}`).ok).toBe(false),
-    ),
+    fc.property(fc.string({ unit: 'binary' }), text => {
+      expect(parseIban(`FR${text}`).ok).toBe(false);
+    }),
     { seed: 4 },
   );
 });
