@@ -2,6 +2,7 @@ import type pg from 'pg';
 import type { BaseLogger } from 'pino';
 import type { Topic } from '@galet/contract/topics';
 import type { Classifier } from './assistant/classifier/classifier';
+import type { Connection } from './db/prepared';
 import type { Statement } from './db/statements';
 import type { RateSource } from './exchange/rateSource';
 import type { Job } from './jobs/job';
@@ -39,6 +40,7 @@ export interface Outside {
 /** Enough to read: both the bank and a transaction are one. */
 export interface Reader {
   readonly db: Db;
+  readonly send: Connection;
   /** Business time. In due work it is the instant when the work fell due. */
   readonly now: Date;
   readonly settings: Settings;
@@ -46,7 +48,6 @@ export interface Reader {
 
 /** A database transaction. It has no way to call outside: that is what jobs are for. */
 export interface Tx extends Reader {
-  readonly client: pg.PoolClient;
   readonly clock: Clock;
   /** True in due work, where `now` may be long past. */
   readonly backdated: boolean;

@@ -1,6 +1,8 @@
 import { NewStaffMember } from '@galet/contract/api';
 import { migrate } from './db/migrate';
-import { createPool, queryBuilderOn } from './db/pool';
+import { sharedConnection } from './db/pipelining';
+import { createPool } from './db/pool';
+import { queryBuilderOn } from './db/queryBuilder';
 import type { Db } from './db/schema';
 import { audit, describeAudit, isClean } from './ledger/audit';
 import { resealPhotos } from './photos/photos';
@@ -21,7 +23,7 @@ async function withDatabase(
 ): Promise<void> {
   await migrate(url);
   const pool = createPool(url, 1);
-  console.log(await work(queryBuilderOn(pool)));
+  console.log(await work(queryBuilderOn(sharedConnection(pool))));
   await pool.end();
 }
 

@@ -4,7 +4,8 @@ import { alone } from './db/alone';
 import { learnColumnTypes } from './db/bulk';
 import { migrate } from './db/migrate';
 import { sharedConnection } from './db/pipelining';
-import { createPool, queryBuilderOn } from './db/pool';
+import { createPool } from './db/pool';
+import { queryBuilderOn } from './db/queryBuilder';
 import { enlistChores } from './due/chores';
 import { JobQueue } from './jobs/JobQueue';
 import { LIMITS } from './limits';
@@ -23,11 +24,13 @@ export async function openBank(
   const { databaseUrl, clock } = parts;
   await migrate(databaseUrl);
   const pool = createPool(databaseUrl, LIMITS.databaseConnections);
+  const send = sharedConnection(pool);
   const bank: OpenBank = {
     ...parts,
     log,
     pool,
-    db: queryBuilderOn(sharedConnection(pool)),
+    send,
+    db: queryBuilderOn(send),
     jobs: new JobQueue(databaseUrl, WORKERS, () => bank),
     live: new LiveBus(databaseUrl, pool),
     get now() {

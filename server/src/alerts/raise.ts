@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { Link } from '@galet/contract/api';
 import type { Tx } from '../bank';
 import { insertRows } from '../db/bulk';
@@ -18,6 +17,12 @@ export interface NewAlert extends Words {
   goalId?: string;
   /** Recorded, but not sent to the phone. */
   quiet?: boolean;
+}
+
+interface AddedAlert {
+  id: string;
+  customerId: string;
+  hasApns: boolean | null;
 }
 
 export async function raiseAlerts(
@@ -44,23 +49,22 @@ export async function raiseAlerts(
   const [insert] = insertRows(
     'alerts',
     rows,
-    sql`on conflict do nothing returning id, customer_id`,
+    'on conflict do nothing returning id, customer_id',
   );
   if (!insert) {
     return;
   }
-  const added = await sql<{
-    id: string;
-    customerId: string;
-    hasApns: boolean | null;
-  }>`
-    with added as (${insert}), counted as (
+  const added = await tx.send({
+    sql: `
+    with added as (${insert.sql}), counted as (
       insert into unread_counts select customer_id, count(*) from added group by 1 order by 1
       on conflict (customer_id) do update set count = unread_counts.count + excluded.count)
     select id, customer_id,
       (select true from push_devices where customer_id = added.customer_id and apns_token is not null limit 1) as has_apns
-    from added`.execute(tx.db);
-  for (const { id, customerId, hasApns } of added.rows) {
+    from added`,
+    parameters: insert.parameters,
+  });
+  for (const { id, customerId, hasApns } of added.rows as AddedAlert[]) {
     tx.announce(customerId, 'alerts', 'account');
     if (hasApns) {
       tx.enqueue(PUSH_ALERT, { alertId: id });

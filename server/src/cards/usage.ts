@@ -13,10 +13,10 @@ import type { CardRow } from './tables';
 export type CardState = Omit<CardRow, 'walletChangedAt' | 'walletAllowedUntil'>;
 
 function usedNow(kind: LimitKind): string {
-  return `${kind}_used_cents - (
+  return `case when ${kind}_used_cents = 0 then 0 else ${kind}_used_cents - (
     select coalesce(sum(counted_cents), 0) from card_payments
     where card_id = cards.id and limit_kind = '${kind}' and counted_cents > 0
-      and counts_until > usage_at and counts_until <= now) as ${kind}_used_cents`;
+      and counts_until > usage_at and counts_until <= now) end as ${kind}_used_cents`;
 }
 
 const CARD_STATE = sql.raw(`

@@ -1,12 +1,9 @@
 import { Socket } from 'node:net';
 import { setImmediate as endOfTurn } from 'node:timers/promises';
 import type pg from 'pg';
+import { send, type Connection } from './prepared';
 
 const MOST_PER_LEASE = 16;
-
-export interface Connection {
-  query(config: pg.QueryConfig): Promise<pg.QueryResult>;
-}
 
 /** Statements sent one after another leave in one system call, which costs more than most of them do. */
 export class GatheringSocket extends Socket {
@@ -33,23 +30,21 @@ export function sharedConnection(pool: pg.Pool): Connection {
     return { client, users: 0, failed: false };
   }
 
-  return {
-    async query(config) {
-      const lease =
-        gathering && gathering.users < MOST_PER_LEASE ? gathering : newLease();
-      gathering = lease;
-      lease.users++;
-      const client = await lease.client;
-      try {
-        return await client.query(config);
-      } catch (error) {
-        lease.failed = true;
-        throw error;
-      } finally {
-        if (--lease.users === 0) {
-          client.release(lease.failed);
-        }
+  return async query => {
+    const lease =
+      gathering && gathering.users < MOST_PER_LEASE ? gathering : newLease();
+    gathering = lease;
+    lease.users++;
+    const client = await lease.client;
+    try {
+      return await send(client, query);
+    } catch (error) {
+      lease.failed = true;
+      throw error;
+    } finally {
+      if (--lease.users === 0) {
+        client.release(lease.failed);
       }
-    },
+    }
   };
 }

@@ -1,12 +1,5 @@
-import {
-  CamelCasePlugin,
-  Kysely,
-  PostgresDialect,
-  type PostgresPoolClient,
-} from 'kysely';
 import pg from 'pg';
-import { GatheringSocket, type Connection } from './pipelining';
-import type { Db, Tables } from './schema';
+import { GatheringSocket } from './pipelining';
 
 /**
  * Each statement is planned once per connection and reads through an index. Left to
@@ -40,40 +33,6 @@ export function createPool(connectionString: string, max: number): pg.Pool {
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
   return pool;
-}
-
-const statementNames = new Map<string, string>();
-
-/** Sends a named statement. Its text must not vary with its data: pass lists as arrays. */
-export function send(
-  connection: Connection,
-  text: string,
-  values: readonly unknown[],
-): Promise<pg.QueryResult> {
-  let name = statementNames.get(text);
-  if (!name) {
-    name = `${statementNames.size}_${/\w+/.exec(text)}`;
-    statementNames.set(text, name);
-  }
-  return connection.query({ name, text, values: values as unknown[] });
-}
-
-export const camelCase = new CamelCasePlugin({
-  maintainNestedObjectKeys: true,
-});
-
-export function queryBuilderOn(connection: Connection): Db {
-  const client = {
-    query: (text: string, values: readonly unknown[]) =>
-      send(connection, text, values),
-    release: () => {},
-  } as unknown as PostgresPoolClient;
-  return new Kysely<Tables>({
-    dialect: new PostgresDialect({
-      pool: { connect: async () => client, end: async () => {} },
-    }),
-    plugins: [camelCase],
-  });
 }
 
 export function isDatabaseUnreachable({

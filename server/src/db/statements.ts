@@ -1,9 +1,14 @@
 import { sql, type Compilable, type RawBuilder } from 'kysely';
-import { camelCase, send } from './pool';
-import type { Connection } from './pipelining';
+import type { Connection, Query } from './prepared';
 import type { Db } from './schema';
 
-export type Statement<Row = unknown> = Compilable<Row> | RawBuilder<Row>;
+/** Writes to one table, and reads nothing that a write to another could change. */
+export interface TableWrite extends Query {
+  table: string;
+}
+
+export type Statement<Row = unknown> =
+  Compilable<Row> | RawBuilder<Row> | TableWrite;
 
 type RowsOf<Statements extends readonly Statement[]> = {
   [Index in keyof Statements]: Statements[Index] extends RawBuilder<infer Row>
@@ -13,31 +18,18 @@ type RowsOf<Statements extends readonly Statement[]> = {
       : never;
 };
 
-/** Runs statements one after the other, in a single round trip. */
-export function inOrder<const Statements extends readonly Statement[]>(
-  { db, client }: { db: Db; client: Connection },
-  statements: Statements,
-): Promise<RowsOf<Statements>> {
-  const queries = statements.map(statement => statement.compile(db));
-  return Promise.all(
-    queries.map(async query => {
-      const { rows } = await send(client, query.sql, query.parameters);
-      return (
-        await camelCase.transformResult({
-          result: { rows },
-          queryId: query.queryId,
-        })
-      ).rows;
-    }),
-  ) as Promise<RowsOf<Statements>>;
+export function compiled(statement: Statement, db: Db): Query | TableWrite {
+  return 'compile' in statement ? statement.compile(db) : statement;
 }
 
-/** Joins writes into one statement. They cannot see each other, so no two may touch one row. */
-export function atOnce(writes: RawBuilder<unknown>[]): Statement[] {
-  const named = writes.map(
-    (write, index) => sql`${sql.raw(`write_${index}`)} as (${write})`,
-  );
-  return named.length > 1 ? [sql`with ${sql.join(named)} select`] : writes;
+/** Runs statements one after the other, in a single round trip. */
+export async function inOrder<const Statements extends readonly Statement[]>(
+  { db, send }: { db: Db; send: Connection },
+  statements: Statements,
+): Promise<RowsOf<Statements>> {
+  const queries = statements.map(statement => compiled(statement, db));
+  const outcomes = await Promise.all(queries.map(send));
+  return outcomes.map(({ rows }) => rows) as RowsOf<Statements>;
 }
 
 /** Makes transactions that name the same thing take turns. */

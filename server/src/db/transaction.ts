@@ -2,14 +2,13 @@ import pg from 'pg';
 import type { Topic } from '@galet/contract/topics';
 import type { Bank, Tx } from '../bank';
 import type { QueuedJob } from '../jobs/job';
-import { queryBuilderOn, send } from './pool';
-import type { Db } from './schema';
+import { Pipeline } from './Pipeline';
+import { queryBuilderOn } from './queryBuilder';
+import { compiled } from './statements';
 
 const ATTEMPTS = 4;
 const DEADLOCK = '40P01';
 const UNIQUE_VIOLATION = '23505';
-
-const builders = new WeakMap<pg.PoolClient, Db>();
 
 /** The database said no and rolled back. After any other failure the outcome is unknown. */
 export function wasRefusedByDatabase(
@@ -34,51 +33,39 @@ async function attempt<Result>(
   at?: Date,
 ): Promise<Result> {
   const client = await bank.pool.connect();
-  const db = builders.get(client) ?? queryBuilderOn(client);
-  builders.set(client, db);
+  const pipeline = new Pipeline(client);
+  const db = queryBuilderOn(pipeline.send);
   const jobs: QueuedJob[] = [];
   const changes: [string, Topic[]][] = [];
   let broken = false;
 
-  // Answers come in order, so a failure here is known before any later statement's answer.
-  let earlyFailure: unknown;
-  const sendAhead = (
-    text: string,
-    values: readonly unknown[] = [],
-  ): Promise<unknown> =>
-    send(client, text, values).catch(error => (earlyFailure ??= error));
-
   try {
-    void sendAhead('begin');
     const result = await work({
       db,
-      client,
+      send: pipeline.send,
       firstTry,
       now: at ?? bank.now,
       backdated: at !== undefined,
       clock: bank.clock,
       settings: bank.settings,
       write: (...statements) =>
-        statements
-          .map(statement => statement.compile(db))
-          .forEach(query => sendAhead(query.sql, query.parameters)),
+        statements.forEach(statement =>
+          pipeline.write(compiled(statement, db)),
+        ),
       enqueue: (job, data) =>
         jobs.push({ id: job.idOf?.(data), name: job.name, data }),
       announce: (audience, ...topics) => changes.push([audience, topics]),
     });
-    await bank.jobs.insert(jobs, sendAhead);
-    // After a failed statement, PostgreSQL answers a COMMIT with ROLLBACK rather than an error.
-    if ((await send(client, 'commit', [])).command !== 'COMMIT') {
-      throw new Error('The transaction was rolled back');
-    }
+    await bank.jobs.insert(jobs, write => pipeline.write(write));
+    await pipeline.commit();
     bank.jobs.wake(jobs);
     changes.forEach(([audience, topics]) =>
       bank.live.publish(audience, topics),
     );
     return result;
   } catch (error) {
-    await client.query('rollback').catch(() => (broken = true));
-    throw earlyFailure ?? error;
+    await pipeline.rollBack().catch(() => (broken = true));
+    throw pipeline.failure ?? error;
   } finally {
     client.release(broken);
   }

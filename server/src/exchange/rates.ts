@@ -6,6 +6,7 @@ import { divideRounded } from '@galet/contract/money';
 import { TERMS } from '@galet/contract/terms';
 import type { Reader } from '../bank';
 import { insertRows } from '../db/bulk';
+import { inOrder } from '../db/statements';
 import type { Chore } from '../due/chores';
 import { eachJob, type Job } from '../jobs/job';
 import { addDays } from '../time/days';
@@ -25,12 +26,12 @@ export const readRatesDaily: Chore = {
 
 /** A failed read changes nothing, so the last good rates stay. */
 export const ratesWorker = eachJob(READ_RATES, async bank => {
-  const [upsert] = insertRows(
+  const upsert = insertRows(
     'exchangeRates',
     await bank.rates.latest(),
-    sql`on conflict (currency) do update set rate = excluded.rate, day = excluded.day where excluded.day >= exchange_rates.day`,
+    'on conflict (currency) do update set rate = excluded.rate, day = excluded.day where excluded.day >= exchange_rates.day',
   );
-  await upsert?.execute(bank.db);
+  await inOrder(bank, upsert);
 });
 
 export function freshRates(now: Date): RawBuilder<Rate> {

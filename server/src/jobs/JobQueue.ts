@@ -1,5 +1,6 @@
 import PgBoss from 'pg-boss';
 import type { Bank } from '../bank';
+import type { TableWrite } from '../db/statements';
 import type { QueuedJob, Worker } from './job';
 
 const POLL_MS = 2000;
@@ -73,13 +74,13 @@ export class JobQueue {
   /** Hands `write` the statement that queues these jobs. */
   async insert(
     jobs: QueuedJob[],
-    write: (text: string, values: unknown[]) => void,
+    write: (statement: TableWrite) => void,
   ): Promise<void> {
     const executeSql = async (
-      text: string,
-      values: unknown[],
+      sql: string,
+      parameters: unknown[],
     ): Promise<{ rows: [] }> => {
-      write(text, values);
+      write({ table: 'jobs', sql, parameters });
       return { rows: [] };
     };
     if (jobs.length > 0) {

@@ -1,7 +1,7 @@
-import type { Insertable, RawBuilder } from 'kysely';
+import type { Insertable } from 'kysely';
 import type { Tx } from '../bank';
 import { insertRows, updateRows } from '../db/bulk';
-import { atOnce, inOrder } from '../db/statements';
+import { inOrder, type Statement } from '../db/statements';
 import { refusals } from '../http/Refusal';
 import { found } from '../http/refusals';
 import { dayOf } from '../time/paris';
@@ -132,8 +132,8 @@ export class Books {
     return paid;
   }
 
-  /** Writes everything in one statement, with the caller's own rows. */
-  save(...others: RawBuilder<unknown>[]): void {
+  /** Writes everything, then the caller's own rows. */
+  save(...others: Statement[]): void {
     const { tx } = this;
     const balances = Array.from(this.changed, account => {
       const {
@@ -154,13 +154,13 @@ export class Books {
       }
       return { id, balanceCents, heldCents, owedCents, interestBasis };
     });
-    const { rows, digests } = this.journal.takeWrites(tx);
-    const ledger = [
+    tx.write(
       ...insertRows('entries', this.entries),
       ...insertRows('postings', this.postings),
       ...updateRows('accounts', balances),
-    ];
-    tx.write(...atOnce([...ledger, ...rows, ...others]), ...digests);
+      ...this.journal.takeWrites(tx),
+      ...others,
+    );
     this.changed.clear();
     this.entries = [];
     this.postings = [];

@@ -1,4 +1,3 @@
-import { sql, type RawBuilder } from 'kysely';
 import { isSpending } from '@galet/contract/categories';
 import type { Tx } from '../bank';
 import { insertRows, updateRows } from '../db/bulk';
@@ -86,7 +85,7 @@ function followUp(
   }
 }
 
-const ADD_TO_TOTALS = sql`on conflict (account_id, month, category) do update set
+const ADD_TO_TOTALS = `on conflict (account_id, month, category) do update set
   net_cents = month_totals.net_cents + excluded.net_cents,
   debit_cents = month_totals.debit_cents + excluded.debit_cents,
   debit_count = month_totals.debit_count + excluded.debit_count`;
@@ -112,7 +111,7 @@ export class Journal {
   }
 
   /** The digests read the rows, so they must follow them. */
-  takeWrites(tx: Tx): { rows: RawBuilder<unknown>[]; digests: Statement[] } {
+  takeWrites(tx: Tx): Statement[] {
     const rows = [...this.added, ...this.revised];
     followUp(tx, SPENDING_CHANGED, rows.filter(isSpendingDebit));
     followUp(
@@ -127,13 +126,11 @@ export class Journal {
     const pastMonths = new Set(
       totals.map(total => total.month).filter(month => month < thisMonth),
     );
-    const writes = {
-      rows: [
-        ...insertRows('transactions', [...this.added]),
-        ...updateRows('transactions', [...this.revised]),
-        ...insertRows('monthTotals', totals, ADD_TO_TOTALS),
-      ],
-      digests: Array.from(pastMonths, month =>
+    const writes = [
+      ...insertRows('transactions', [...this.added]),
+      ...updateRows('transactions', [...this.revised]),
+      ...insertRows('monthTotals', totals, ADD_TO_TOTALS),
+      ...Array.from(pastMonths, month =>
         writeDigests(
           totals
             .filter(total => total.month === month)
@@ -141,7 +138,7 @@ export class Journal {
           month,
         ),
       ),
-    };
+    ];
     this.added.clear();
     this.revised.clear();
     this.totals.clear();

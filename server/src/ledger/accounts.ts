@@ -1,5 +1,6 @@
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Reader } from '../bank';
+import { anyOf } from '../db/bulk';
 import { found } from '../http/refusals';
 import type { AccountKind, LedgerTables } from './tables';
 
@@ -19,7 +20,7 @@ export type Customers = readonly string[] | RawBuilder<unknown>;
 
 export function amongCustomers(customers: Customers): RawBuilder<string> {
   return Array.isArray(customers)
-    ? sql`any(${customers})`
+    ? anyOf<string>(customers)
     : sql`any(array(${customers}))`;
 }
 

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { SettlementAccount, type Reconciliation } from '@galet/contract/api';
 import type { Bank, Reader } from '../bank';
 import { anyOf, insertRows } from '../db/bulk';
+import { inOrder } from '../db/statements';
 import type { Chore } from '../due/chores';
 import { eachJob, type Job } from '../jobs/job';
 import { after } from '../time/clock';
@@ -56,15 +57,15 @@ async function recordTheirSide(
       to,
       cursor,
     });
-    const [upsert] = insertRows(
+    const upsert = insertRows(
       'settlementLines',
       lines.map(({ amountCents, ...line }) => ({
         ...line,
         theirsCents: amountCents,
       })),
-      sql`on conflict (reference) do update set theirs_cents = excluded.theirs_cents`,
+      'on conflict (reference) do update set theirs_cents = excluded.theirs_cents',
     );
-    await upsert?.execute(bank.db);
+    await inOrder(bank, upsert);
     cursor = nextCursor ?? undefined;
   } while (cursor);
 }
