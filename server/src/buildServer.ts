@@ -1,10 +1,10 @@
-import helmet from '@fastify/helmet';
 import Fastify, {
   LogController,
   type FastifyInstance,
   type FastifyPluginAsync,
   type FastifyServerOptions,
 } from 'fastify';
+import helmet from 'helmet';
 import { warmUp } from './assistant/dialogue/understand';
 import { serveWellKnown } from './auth/wellKnown';
 import { EVENT_HANDLERS } from './background';
@@ -61,9 +61,12 @@ export async function buildServer(
     serveProcessorEvents(scope, bank, EVENT_HANDLERS),
   );
   await app.register(async web => {
-    await web.register(helmet, {
+    const secure = helmet({
       contentSecurityPolicy: { useDefaults: false, directives: PAGE_POLICY },
     });
+    web.addHook('onRequest', (request, reply, done) =>
+      secure(request.raw, reply.raw, error => done(error as Error | undefined)),
+    );
     web.setNotFoundHandler(() => {
       throw refuseRequest('not_found');
     });

@@ -26,6 +26,8 @@ export function createPool(connectionString: string, max: number): pg.Pool {
     stream: () => new GatheringSocket(),
     keepAlive: true,
     options: PLANNER_OPTIONS,
+    // A new connection has every statement to plan again.
+    idleTimeoutMillis: 0,
     connectionTimeoutMillis: 10_000,
     idle_in_transaction_session_timeout: 60_000,
   });

@@ -2,6 +2,8 @@ import pg from 'pg';
 import type { Topic } from '@galet/contract/topics';
 import type { Bank, Tx } from '../bank';
 import type { QueuedJob } from '../jobs/job';
+import { insertJobs } from '../jobs/JobQueue';
+import { newId } from './ids';
 import { Pipeline } from './Pipeline';
 import { queryBuilderOn } from './queryBuilder';
 import { compiled } from './statements';
@@ -53,10 +55,12 @@ async function attempt<Result>(
           pipeline.write(compiled(statement, db)),
         ),
       enqueue: (job, data) =>
-        jobs.push({ id: job.idOf?.(data), name: job.name, data }),
+        jobs.push({ id: job.idOf?.(data) ?? newId(), name: job.name, data }),
       announce: (audience, ...topics) => changes.push([audience, topics]),
     });
-    await bank.jobs.insert(jobs, write => pipeline.write(write));
+    if (jobs.length > 0) {
+      pipeline.write(insertJobs(jobs));
+    }
     await pipeline.commit();
     bank.jobs.wake(jobs);
     changes.forEach(([audience, topics]) =>

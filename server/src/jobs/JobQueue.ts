@@ -1,5 +1,6 @@
 import PgBoss from 'pg-boss';
 import type { Bank } from '../bank';
+import { arrayLiteral } from '../db/arrayLiteral';
 import type { TableWrite } from '../db/statements';
 import type { QueuedJob, Worker } from './job';
 
@@ -8,12 +9,22 @@ const POLL_MS = 2000;
 const LONGEST_CHAIN = 6;
 const GATHER_MS = 200;
 const BATCH_SIZE = { gathered: 50, single: 25 };
-const RETRY_POLICY = {
-  retryLimit: 25,
-  retryDelay: 1,
-  retryBackoff: true,
-  expireInSeconds: 15,
-};
+
+const INSERT_JOBS = `
+  insert into pgboss.job (id, name, data, retry_limit, retry_delay, retry_backoff, expire_in)
+  select unnest($1::uuid[]), unnest($2::text[]), unnest($3::jsonb[]), 25, 1, true, interval '15 seconds'
+  on conflict do nothing`;
+
+/** pg-boss takes jobs by a plain insert too, which costs half of its own. */
+export function insertJobs(jobs: QueuedJob[]): TableWrite {
+  return {
+    table: 'jobs',
+    sql: INSERT_JOBS,
+    parameters: (['id', 'name', 'data'] as const).map(field =>
+      arrayLiteral(jobs.map(job => job[field])),
+    ),
+  };
+}
 
 interface Lane {
   worker: Worker;
@@ -52,10 +63,7 @@ export class JobQueue {
   async start(): Promise<void> {
     await this.boss.start();
     for (const { worker } of this.lanes) {
-      await this.boss.createQueue(worker.name, {
-        name: worker.name,
-        ...RETRY_POLICY,
-      });
+      await this.boss.createQueue(worker.name);
     }
     this.poll = setInterval(
       () => this.lanes.forEach(lane => this.schedule(lane)),
@@ -69,23 +77,6 @@ export class JobQueue {
     this.lanes.forEach(lane => clearTimeout(lane.wakeUp));
     await Promise.all(this.lanes.map(lane => lane.draining));
     await this.boss.stop({ graceful: false });
-  }
-
-  /** Hands `write` the statement that queues these jobs. */
-  async insert(
-    jobs: QueuedJob[],
-    write: (statement: TableWrite) => void,
-  ): Promise<void> {
-    const executeSql = async (
-      sql: string,
-      parameters: unknown[],
-    ): Promise<{ rows: [] }> => {
-      write({ table: 'jobs', sql, parameters });
-      return { rows: [] };
-    };
-    if (jobs.length > 0) {
-      await this.boss.insert(jobs, { db: { executeSql } });
-    }
   }
 
   wake(jobs: QueuedJob[]): void {

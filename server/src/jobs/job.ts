@@ -7,7 +7,7 @@ export interface Job<Data extends object> {
 }
 
 export interface QueuedJob {
-  id?: string;
+  id: string;
   name: string;
   data: object;
 }

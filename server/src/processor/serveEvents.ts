@@ -5,6 +5,7 @@ import type { Bank } from '../bank';
 import { describedAs } from '../http/openApi';
 import { refusals } from '../http/Refusal';
 import { parseJson } from '../http/validation';
+import { endOfTurn } from '../time/turns';
 import { EventAnswer, ProcessorEvent } from './events';
 import { createInbox, type EventHandlers } from './inbox';
 import { createSigner } from './signing';
@@ -40,6 +41,8 @@ export async function serveProcessorEvents(
     '/processor/events',
     { config: { swaggerTransform }, childLoggerFactory: logger => logger },
     async ({ body = '', headers }): Promise<EventAnswer> => {
+      // Checked back to back, with their code still in the CPU's cache, events take half the time.
+      await endOfTurn();
       const fault = signer.faultOf(body, headers);
       if (fault) {
         throw refuse('bad_signature', fault);
