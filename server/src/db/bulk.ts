@@ -31,19 +31,20 @@ interface Column {
 
 function columnOf(table: string, field: string, parameter: number): Column {
   const name = snakeCase(field);
-  const type = columnTypes.get(`${table}.${name}`);
+  const type = columnTypes.get(`${table}.${name}`) ?? '';
+  const unnest = `unnest($${parameter}::${type}[])`;
+  if (type.startsWith('json')) {
+    const valueOf = (row: Row): string | undefined =>
+      JSON.stringify(row[field] ?? undefined);
+    return { name, unnest, valueOf };
+  }
   // PostgreSQL has no array of arrays, so each travels as text.
-  return type?.startsWith('_')
-    ? {
-        name,
-        unnest: `unnest($${parameter}::text[])::${type}`,
-        valueOf: row => row[field] && arrayLiteral(row[field] as unknown[]),
-      }
-    : {
-        name,
-        unnest: `unnest($${parameter}::${type}[])`,
-        valueOf: row => row[field],
-      };
+  if (type.startsWith('_')) {
+    const valueOf = (row: Row): unknown =>
+      row[field] && arrayLiteral(row[field] as unknown[]);
+    return { name, unnest: `unnest($${parameter}::text[])::${type}`, valueOf };
+  }
+  return { name, unnest, valueOf: row => row[field] };
 }
 
 interface Shape {

@@ -24,7 +24,7 @@ interface Steps<Name extends RouteName, Prepared, Checked> extends Guard {
   readBody?(request: FastifyRequest): Promise<unknown>;
   /** Before the transaction: calls outside, and counts that must survive a refusal. */
   prepare?(bank: Bank, call: Call<Name>, signed: boolean): Promise<Prepared>;
-  /** Locks, reads and applies the rules. It changes nothing. */
+  /** Locks, reads and applies the rules. It runs for refused and repeated requests too, so it does nothing that they ask. */
   check?(tx: Tx, call: Call<Name>, prepared: Prepared): Promise<Checked>;
   /** What the customer is asked to sign; null when this request needs no passkey. */
   passkey?(checked: Checked, call: Call<Name>): Prompt | null;
@@ -41,6 +41,13 @@ interface Revelation<Name extends RouteName, Checked> {
 
 type Outcome<Checked> =
   { answer: unknown } | { prompt: Prompt } | { checked: Checked };
+
+function valueOf<Value>(outcome: PromiseSettledResult<Value>): Value {
+  if (outcome.status === 'rejected') {
+    throw outcome.reason;
+  }
+  return outcome.value;
+}
 
 /**
  * A signed-in route that changes something. In one transaction: a known idempotency key gives
@@ -91,13 +98,16 @@ export function command<
       const outcome = await transact(
         bank,
         async (tx): Promise<Outcome<Checked>> => {
-          const replay = intent && (await findAnswer(tx, intent));
-          if (replay) {
-            return replay;
+          // Both leave in one round trip. A stored answer overrules what the rules now say.
+          const [replay, checking] = await Promise.allSettled([
+            intent && findAnswer(tx, intent),
+            steps.check ? steps.check(tx, call, prepared) : prepared,
+          ]);
+          const stored = valueOf(replay);
+          if (stored) {
+            return stored;
           }
-          const checked = (
-            steps.check ? await steps.check(tx, call, prepared) : prepared
-          ) as Checked;
+          const checked = valueOf(checking) as Checked;
           const prompt = passkey?.(checked, call);
           if (
             prompt &&

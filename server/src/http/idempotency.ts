@@ -2,6 +2,7 @@ import type { FastifyRequest } from 'fastify';
 import { sql, type RawBuilder } from 'kysely';
 import type { RouteName } from '@galet/contract/api';
 import type { Reader, Tx } from '../bank';
+import { insertRows } from '../db/bulk';
 import { inOrder, takeTurns } from '../db/statements';
 import { LIMITS } from '../limits';
 import { headerOf } from './headers';
@@ -66,11 +67,7 @@ export async function findAnswer(
 }
 
 export function storeAnswer(tx: Tx, intent: Intent, answer: unknown): void {
-  tx.write(
-    tx.db
-      .insertInto('idempotencyKeys')
-      .values({ ...intent, answer: JSON.stringify(answer ?? null) }),
-  );
+  tx.write(...insertRows('idempotencyKeys', [{ ...intent, answer }]));
 }
 
 /** Gives the key's answer or, if it has none, makes sure that it never will. */

@@ -141,30 +141,34 @@ export class JobQueue {
     });
     const groups =
       worker.gathers && jobs.length > 0 ? [jobs] : jobs.map(job => [job]);
-    const outcomes = await Promise.all(
-      groups.map(group => this.run(worker, group)),
-    );
+    const done = (
+      await Promise.all(groups.map(group => this.run(worker, group)))
+    ).flat();
+    if (done.length > 0) {
+      await this.boss.deleteJob(worker.name, done);
+    }
     if (jobs.length === batchSize && this.poll) {
-      await this.drain(worker, ignoreStartAfter && outcomes.every(Boolean));
+      await this.drain(worker, ignoreStartAfter && done.length === batchSize);
     }
   }
 
+  /** Gives the ids of the jobs that are done. */
   private async run(
     worker: Worker,
     jobs: PgBoss.Job<object>[],
-  ): Promise<boolean> {
+  ): Promise<string[]> {
     const ids = jobs.map(job => job.id);
     try {
       await worker.run(
         this.bank(),
         jobs.map(job => job.data),
       );
-      await this.boss.deleteJob(worker.name, ids);
-      return true;
+      return ids;
     } catch (error) {
+      const done: string[] = [];
       if (jobs.length > 1) {
         for (const job of jobs) {
-          await this.run(worker, [job]);
+          done.push(...(await this.run(worker, [job])));
         }
       } else {
         this.bank().log.warn(
@@ -173,7 +177,7 @@ export class JobQueue {
         );
         await this.boss.fail(worker.name, ids);
       }
-      return false;
+      return done;
     }
   }
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { request as post } from 'undici';
 import {
   PROCESSOR_REQUESTS,
   type ProcessorAnswer,
@@ -25,19 +26,18 @@ export function createProcessorClient(url: string, secret: string): Processor {
     async ask(type, request) {
       const body = JSON.stringify({ type, ...request });
       try {
-        const response = await fetch(url, {
+        const response = await post(url, {
           method: 'POST',
           headers: signer.headersFor(randomUUID(), body),
           body,
-          redirect: 'error',
           signal: AbortSignal.timeout(TIMEOUT_MS),
         });
         // A parser's error quotes its input, which may be a card number.
         const answer = PROCESSOR_REQUESTS[type].answer.safeParse(
-          await response.json().catch(() => null),
+          await response.body.json().catch(() => null),
         );
-        if (!response.ok || !answer.success) {
-          throw new Error(`unusable answer, status ${response.status}`);
+        if (response.statusCode >= 300 || !answer.success) {
+          throw new Error(`unusable answer, status ${response.statusCode}`);
         }
         return answer.data as ProcessorAnswer<typeof type>;
       } catch (error) {

@@ -5,7 +5,7 @@ import type {
 } from '@galet/contract/api';
 import type { Reader, Tx } from '../bank';
 import { newId } from '../db/ids';
-import { availableCents, type Account } from '../ledger/accounts';
+import { availableCents, findAccount, type Account } from '../ledger/accounts';
 import {
   openCustomerBooks,
   type Books,
@@ -19,49 +19,59 @@ import { accruedCentsUntil, rateOn } from './interest';
 import { moveWhatFits, payInterest, roomCents } from './moves';
 import { refuse } from './refusals';
 
-export async function findSavings(
-  { db, now }: Reader,
-  customerId: string,
-): Promise<SavingsAccount | null> {
-  const row = await db
-    .selectFrom('savings')
-    .innerJoin('accounts', 'accounts.customerId', 'savings.id')
-    .select([
-      'accounts.id',
-      'iban',
-      'planCode',
-      'balanceCents',
-      'interestBasis',
-      'autoCents',
-      'autoDay',
-      'autoAt',
-    ])
-    .where('savings.id', '=', customerId)
-    .where('kind', '=', 'savings')
-    .$narrowType<{ iban: string }>()
-    .executeTakeFirst();
-  if (!row) {
-    return null;
-  }
-  const { id, iban, planCode, balanceCents, autoCents, autoDay, autoAt } = row;
+type Standing = Pick<
+  Account,
+  'id' | 'customerId' | 'iban' | 'planCode' | 'balanceCents' | 'interestBasis'
+>;
+
+function presentSavings(
+  savings: Standing,
+  auto: SavingsAccount['auto'],
+  now: Date,
+): SavingsAccount {
   const today = dayOf(now);
   return {
-    id,
-    userId: customerId,
-    iban,
+    id: savings.id,
+    userId: savings.customerId,
+    iban: savings.iban,
     kind: 'savings',
-    balanceCents,
+    balanceCents: savings.balanceCents,
     currency: 'EUR',
-    planCode,
+    planCode: savings.planCode,
     rateBps: rateOn(today),
     status: 'open',
-    accruedCents: accruedCentsUntil(row, today),
-    roomCents: roomCents(row),
-    auto:
-      autoCents && autoDay && autoAt
-        ? { amountCents: autoCents, dayOfMonth: autoDay, nextOn: dayOf(autoAt) }
-        : null,
+    accruedCents: accruedCentsUntil(savings, today),
+    roomCents: roomCents(savings),
+    auto,
   };
+}
+
+async function autoSavingOf(
+  { db }: Reader,
+  customerId: string,
+): Promise<SavingsAccount['auto']> {
+  const { autoCents, autoDay, autoAt } =
+    (await db
+      .selectFrom('savings')
+      .selectAll()
+      .where('id', '=', customerId)
+      .executeTakeFirst()) ?? {};
+  return autoCents && autoDay && autoAt
+    ? { amountCents: autoCents, dayOfMonth: autoDay, nextOn: dayOf(autoAt) }
+    : null;
+}
+
+export async function findSavings(
+  reader: Reader,
+  customerId: string,
+): Promise<SavingsAccount | null> {
+  const [savings, auto] = await Promise.all([
+    findAccount(reader, customerId, 'savings'),
+    autoSavingOf(reader, customerId),
+  ]);
+  return savings?.status === 'open'
+    ? presentSavings(savings, auto, reader.now)
+    : null;
 }
 
 export async function savingsOf(
@@ -113,7 +123,8 @@ export async function openSavings(
 
 export interface CheckedMove extends SavingsMove {
   books: Books;
-  customerId: string;
+  savings: Account;
+  auto: SavingsAccount['auto'];
 }
 
 export async function checkMove(
@@ -121,7 +132,10 @@ export async function checkMove(
   customerId: string,
   move: SavingsMove,
 ): Promise<CheckedMove> {
-  const { books, account, savings } = await lockSavings(tx, customerId);
+  const [{ books, account, savings }, auto] = await Promise.all([
+    lockSavings(tx, customerId),
+    autoSavingOf(tx, customerId),
+  ]);
   const movable = Math.max(
     availableCents(move.direction === 'in' ? account : savings),
     0,
@@ -132,23 +146,23 @@ export async function checkMove(
   if (move.direction === 'in' && move.amountCents > roomCents(savings)) {
     throw refuse('savings_cap', roomCents(savings));
   }
-  return { ...move, books, customerId };
+  return { ...move, books, savings, auto };
 }
 
 export async function moveSavings(
   tx: Tx,
-  { books, customerId, direction, amountCents }: CheckedMove,
+  { books, savings, auto, direction, amountCents }: CheckedMove,
 ): Promise<SavingsAccount> {
   const isIn = direction === 'in';
   moveWhatFits(
     books,
-    customerId,
+    savings.customerId,
     isIn ? amountCents : -amountCents,
     `savings:${newId()}`,
     isIn ? 'to_savings' : 'from_savings',
   );
   books.save();
-  return savingsOf(tx, customerId);
+  return presentSavings(savings, auto, tx.now);
 }
 
 export async function setAutoSaving(

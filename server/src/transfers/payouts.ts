@@ -62,8 +62,10 @@ async function settlePayout(
   { id, customerId }: TransferRow,
   outcome: 'done' | 'rejected',
 ): Promise<void> {
-  const books = await openBooks(tx, [customerId]);
-  const transfer = await transferOf(tx, id);
+  const [books, transfer] = await Promise.all([
+    openBooks(tx, [customerId]),
+    transferOf(tx, id),
+  ]);
   tx.announce(customerId, 'transfers', 'payees');
   if (outcome === 'rejected' && transfer.status !== 'failed') {
     await giveBack(books, transfer);
