@@ -1,5 +1,5 @@
 import type { Selectable, Updateable } from 'kysely';
-import type { Application, Deposit } from '@galet/contract/api';
+import { Application, type Deposit } from '@galet/contract/api';
 import type { Language } from '@galet/contract/language';
 import { passkeysOf } from '../auth/passkeys';
 import type { Reader, Tx } from '../bank';
@@ -9,14 +9,7 @@ import { dayOf } from '../time/paris';
 import { refuse } from './refusals';
 import type { OnboardingTables } from './tables';
 
-const STEPS = [
-  'identity',
-  'phone',
-  'documents',
-  'consent',
-  'passkey',
-  'deposit',
-] as const;
+const STEPS = Application.shape.step.exclude(['submitted']).options;
 type Step = (typeof STEPS)[number];
 
 export interface ApplicationState

@@ -94,13 +94,12 @@ export async function checkPlanChange(
   return { customerId, plan, prompt };
 }
 
-/** Null withdraws the pending change. */
+/** The caller holds `lockRenewedPlan`. Null withdraws the pending change. */
 export async function setPendingPlan(
   tx: Tx,
   customerId: string,
   pendingPlan: PlanCode | null,
 ): Promise<PlanOverview> {
-  await lockRenewedPlan(tx, customerId);
   await tx.db
     .updateTable('plans')
     .set({ pendingPlan })

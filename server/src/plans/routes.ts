@@ -8,6 +8,7 @@ import {
   setPendingPlan,
 } from './changes';
 import { planOverviewOf } from './overview';
+import { lockRenewedPlan } from './renewal';
 import { planWorthOf } from './worth';
 
 export const planRoutes: Route[] = [
@@ -23,6 +24,7 @@ export const planRoutes: Route[] = [
   }),
   command('DELETE /plan/pending', {
     access: CUSTOMER,
+    check: (tx, { userId }) => lockRenewedPlan(tx, userId),
     run: (tx, { userId }) => setPendingPlan(tx, userId, null),
   }),
   query('GET /plan/worth', {
