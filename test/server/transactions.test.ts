@@ -86,3 +86,33 @@ test('Home is the last 20 in under 3 kB, and 304 until something changes', async
   await customer.receive(1);
   expect((await customer.send('GET /home', unchanged)).status).toBe(200);
 });
+
+test('a sealed month finds each row once, on its first day, its last and the day the clocks change', async () => {
+  const moments: [string, number, number][] = [
+    ['2027-03-28', 0, 0],
+    ['2027-03-28', 23, 59],
+    ['2027-03-31', 23, 59],
+    ['2027-04-01', 0, 0],
+    ['2027-04-30', 23, 59],
+    ['2027-05-01', 0, 0],
+  ];
+  for (const moment of moments) {
+    await backend.goTo(...moment);
+    await customer.buy(7_77, { merchant: 'Night "Owl" \\ {Bar}, NULL' });
+  }
+  await backend.goTo('2027-06-02');
+  const days = moments.map(([day]) => day).reverse();
+  const daysFound = () =>
+    Promise.all(
+      ['7,77', '{bar}, "owl" \\'].map(async q =>
+        (await customer.rows({ q })).map(row => row.day),
+      ),
+    );
+  expect(await daysFound()).toEqual([days, days]);
+
+  // As 1.0.0 wrote them.
+  await backend.sql(
+    'update search_digests set text_days = null, amount_days = null',
+  );
+  expect(await daysFound()).toEqual([days, days]);
+});

@@ -1,10 +1,8 @@
-import { sql } from 'kysely';
 import type {
   ExpectedMovement,
   Forecast,
   SavingsAccount,
 } from '@galet/contract/api';
-import type { Category } from '@galet/contract/categories';
 import type { Language } from '@galet/contract/language';
 import type { Reader } from '../bank';
 import { upcomingDebitsOf } from '../debits/list';
@@ -12,56 +10,14 @@ import { availableCents, currentAccount } from '../ledger/accounts';
 import { nextFeeOf } from '../plans/overview';
 import { findSavings } from '../savings/savings';
 import { addDays, dayInMonth, monthOf, shiftMonth } from '../time/days';
-import { dayOf, instantOf } from '../time/paris';
-import { nameOf } from '../transactions/present';
-import { TITLES, type Title } from '../transactions/titles';
+import { dayOf } from '../time/paris';
+import { TITLES } from '../transactions/titles';
 import { scheduledTransfersOf } from '../transfers/orders';
 import { runsUntil } from '../transfers/schedule';
-import {
-  forecastMonth,
-  HISTORY_DAYS,
-  type PastMovement,
-} from './forecast/forecast';
+import { forecastMonth } from './forecast/forecast';
+import { habitsOf } from './keptHabits';
 
 const HORIZON_DAYS = 45;
-
-type PastRow = [
-  day: string,
-  merchant: string,
-  title: Title | null,
-  category: Category,
-  kind: PastMovement['kind'],
-  cents: number,
-  planned: boolean,
-];
-
-/** As one JSON value, which is read several times faster than as many rows. */
-async function historyOf(
-  { db }: Reader,
-  accountId: string,
-  today: string,
-  language: Language,
-): Promise<PastMovement[]> {
-  const { rows } = await sql<{ history: PastRow[] | null }>`
-    select json_agg(movement) as history from (
-      select json_build_array(day, merchant, title, category, kind, amount_cents + sign(amount_cents)::int * fee_cents,
-        case when kind = 'transfer_out' then (select order_id is not null from transfers where id = source_id)
-             else coalesce(title in ('auto_saving', 'plan_fee'), false) end) as movement
-      from transactions
-      where account_id = ${accountId} and occurred_at >= ${instantOf(addDays(today, -HISTORY_DAYS))} and status <> 'failed'
-      order by occurred_at
-    ) past`.execute(db);
-  return (rows[0]?.history ?? []).map(
-    ([day, merchant, title, category, kind, amountCents, planned]) => ({
-      day,
-      name: nameOf({ merchant, title }, language),
-      category,
-      kind,
-      amountCents,
-      planned,
-    }),
-  );
-}
 
 function monthly(
   firstDay: string,
@@ -139,15 +95,15 @@ export async function forecastOf(
 ): Promise<Forecast> {
   const today = dayOf(reader.now);
   const account = await currentAccount(reader, customerId);
-  const [history, known] = await Promise.all([
-    historyOf(reader, account.id, today, language),
+  const [habits, known] = await Promise.all([
+    habitsOf(reader, account, today),
     commitmentsOf(reader, customerId, addDays(today, HORIZON_DAYS), language),
   ]);
   return forecastMonth({
     today,
     openedOn: account.openedOn,
     availableCents: availableCents(account),
-    history,
+    habits,
     known,
   });
 }

@@ -1,4 +1,5 @@
 import type { BudgetGoal } from '@galet/contract/api';
+import type { Habits } from './forecast/habits';
 
 export interface GoalRow extends Pick<
   BudgetGoal,
@@ -13,4 +14,5 @@ export interface GoalRow extends Pick<
 
 export interface CoachTables {
   goals: GoalRow;
+  habits: { id: string; basis: string; learned: Habits };
 }

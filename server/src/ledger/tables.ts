@@ -95,7 +95,12 @@ export interface LedgerTables {
   };
   transactions: TransactionRow;
   monthTotals: MonthTotal;
-  searchDigests: AccountMonth & { searchText: string; amounts: number[] };
+  searchDigests: AccountMonth & {
+    searchText: string;
+    textDays: number[] | null;
+    amounts: number[];
+    amountDays: number[] | null;
+  };
   statements: AccountMonth &
     Statement & {
       holder: Pick<Identity, 'firstName' | 'lastName' | 'residence'>;

@@ -9,17 +9,25 @@ export const ROW_AMOUNTS = sql`abs(amount_cents), abs(amount_cents) + fee_cents,
 
 /** Writes the month's digest for those of these accounts that have sealed it. */
 export function writeDigests(accountIds: string[], month: string): Statement {
+  const firstDay = firstDayOf(month);
   const nextMonth = firstDayOf(shiftMonth(month, 1));
   return sql`
-    insert into search_digests (account_id, customer_id, month, search_text, amounts)
+    insert into search_digests (account_id, customer_id, month, search_text, text_days, amounts, amount_days)
     select id, customer_id, ${month}, digest.*
     from accounts, lateral (
-      select string_agg(distinct search_text, ' '), array_agg(distinct amount)
-      from transactions, unnest(array[${ROW_AMOUNTS}]) amount
-      where account_id = accounts.id and amount is not null
-        and occurred_at >= ${instantOf(firstDayOf(month))} and occurred_at < ${instantOf(nextMonth)}
-      having count(*) > 0
+      with seen as (
+        select search_text, array[${ROW_AMOUNTS}] as amounts, 1 << (day - ${firstDay}::date) as day_bit from transactions
+        where account_id = accounts.id and occurred_at >= ${instantOf(firstDay)} and occurred_at < ${instantOf(nextMonth)}
+      )
+      select * from (
+        select string_agg(search_text, chr(10)), array_agg(days)
+        from (select search_text, bit_or(day_bit) as days from seen group by 1) texts having count(*) > 0
+      ) texts, (
+        select array_agg(amount), array_agg(days)
+        from (select amount, bit_or(day_bit) as days from seen, unnest(amounts) amount where amount is not null group by 1) amounts
+      ) amounts
     ) digest
     where id = ${anyOf(accountIds)} and unsealed_from >= ${nextMonth}
-    on conflict (account_id, month) do update set search_text = excluded.search_text, amounts = excluded.amounts`;
+    on conflict (account_id, month) do update set search_text = excluded.search_text, text_days = excluded.text_days,
+      amounts = excluded.amounts, amount_days = excluded.amount_days`;
 }

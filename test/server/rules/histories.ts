@@ -1,7 +1,6 @@
-import {
-  forecastMonth,
-  type PastMovement,
-} from '@galet/server/coach/forecast/forecast';
+import { forecastMonth } from '@galet/server/coach/forecast/forecast';
+import { learnHabits } from '@galet/server/coach/forecast/habits';
+import type { PastMovement } from '@galet/server/coach/forecast/movements';
 import { addDays, addMonths } from '@galet/server/time/days';
 
 type Party = Pick<PastMovement, 'name' | 'category' | 'kind'>;
@@ -72,7 +71,10 @@ export function forecastOf(
     today: TODAY,
     openedOn: '2025-01-01',
     availableCents: 1000_00,
-    history: [...history].sort((a, b) => a.day.localeCompare(b.day)),
+    habits: learnHabits(
+      [...history].sort((a, b) => a.day.localeCompare(b.day)),
+      input.today ?? TODAY,
+    ),
     known: [],
     ...input,
   });

@@ -8,11 +8,11 @@ const WINDOW_DAYS = 17 * WEEK;
 const USUAL_QUANTILE = 0.9;
 const ONE_OFF_FACTOR = 3;
 
-/** What the customer usually spends outside any series, on the weekday that is so many days ahead. */
+/** What the customer usually spends outside any series, on each of seven days from today. */
 export function everydaySpending(
   history: Movement[],
   series: Series[],
-): (daysAhead: number) => number {
+): number[] {
   const days = Math.min(WINDOW_DAYS, history[0]?.daysAgo ?? WINDOW_DAYS);
   const recurring = new Set(series.flatMap(({ movements }) => movements));
   const purchases = history.filter(
@@ -25,7 +25,7 @@ export function everydaySpending(
       !recurring.has(movement),
   );
   if (purchases.length === 0) {
-    return () => 0;
+    return Array<number>(WEEK).fill(0);
   }
   // A sofa or a holiday says little about next week.
   const ceiling =
@@ -40,9 +40,9 @@ export function everydaySpending(
     ) / days;
   const anyDay = perDay(purchases);
   const byWeekday = groupBy(purchases, ({ daysAgo }) => daysAgo % WEEK);
-  return daysAhead => {
-    const sameWeekday = byWeekday.get((WEEK - (daysAhead % WEEK)) % WEEK);
+  return Array.from({ length: WEEK }, (_, daysAhead) => {
+    const sameWeekday = byWeekday.get((WEEK - daysAhead) % WEEK);
     // A few weeks are a small sample of one weekday, so it only counts for half.
     return Math.max(0, (anyDay + perDay(sameWeekday) * WEEK) / 2);
-  };
+  });
 }

@@ -1,5 +1,10 @@
 import type { Category } from '@galet/contract/categories';
-import { amountGap, steps, type Movement } from './movements';
+import {
+  amountGap,
+  steps,
+  type Movement,
+  type PastMovement,
+} from './movements';
 import type { Rhythm } from './rhythm';
 
 export interface Series {
@@ -45,7 +50,12 @@ export function pricingOf(movements: Movement[]): Pricing {
   return mostlyWithin(STEADY_GAP) ? 'steady' : 'varying';
 }
 
-function natureOf({ kind, category, amountCents }: Movement): Nature {
+/** A card payment of a kind that seldom recurs. */
+export function isPurchase(movement: PastMovement): boolean {
+  return ['purchase', 'habit'].includes(natureOf(movement));
+}
+
+function natureOf({ kind, category, amountCents }: PastMovement): Nature {
   if (
     kind === 'direct_debit' ||
     CONTRACTS.includes(category) ||

@@ -2,14 +2,7 @@ import type { ExpectedMovement, Forecast, Outlook } from '@galet/contract/api';
 import { sum } from 'simple-statistics';
 import { addDays, daysBetween, lastDayOf, monthOf } from '../../time/days';
 import { commitmentsOf, subscriptionsOf, type Commitment } from './commitments';
-import { everydaySpending } from './everyday';
-import type { Movement, PastMovement } from './movements';
-import { findSeries } from './series';
-
-export type { PastMovement };
-
-/** Long enough to see a yearly payment twice. */
-export const HISTORY_DAYS = 400;
+import type { Habits } from './habits';
 
 const LINE_DAYS = 30;
 const MIN_MOVEMENTS = 4;
@@ -21,18 +14,15 @@ interface ForecastInput {
   today: string;
   openedOn: string;
   availableCents: number;
-  /** Oldest first. */
-  history: PastMovement[];
+  habits: Habits;
   /** Scheduled transfers, announced direct debits, automatic saving and the plan fee. */
   known: ExpectedMovement[];
 }
 
 export function forecastMonth(input: ForecastInput): Forecast {
-  const { today, openedOn, known } = input;
-  const history = withAges(input.history, today);
-  const series = findSeries(history);
+  const { today, openedOn, known, habits } = input;
   const lineEnd = addDays(today, LINE_DAYS);
-  const commitments = commitmentsOf(series, known, today, lineEnd);
+  const commitments = commitmentsOf(habits.series, known, today, lineEnd);
   const payday = paydayOf(commitments);
   const expected = [
     ...new Set([...known, ...commitments.flatMap(({ ahead }) => ahead)]),
@@ -42,34 +32,17 @@ export function forecastMonth(input: ForecastInput): Forecast {
 
   const daysInUse = Math.min(
     daysBetween(openedOn, today),
-    history[0]?.daysAgo ?? 0,
+    habits.daysSinceFirst,
   );
   const knowsEnough =
-    history.length >= MIN_MOVEMENTS &&
+    habits.movementCount >= MIN_MOVEMENTS &&
     daysInUse >= (payday ? MIN_DAYS_WITH_SALARY : MIN_DAYS);
   return {
     today,
-    outlook: knowsEnough
-      ? outlookOf(input, payday, expected, everydaySpending(history, series))
-      : null,
+    outlook: knowsEnough ? outlookOf(input, payday, expected) : null,
     expected,
     subscriptions: subscriptionsOf(commitments),
   };
-}
-
-function withAges(history: PastMovement[], today: string): Movement[] {
-  let day = today;
-  let daysAgo = 0;
-  return history
-    .filter(({ amountCents }) => amountCents !== 0)
-    .map(movement => {
-      if (movement.day !== day) {
-        day = movement.day;
-        daysAgo = daysBetween(day, today);
-      }
-      const { name, amountCents, category, kind, planned } = movement;
-      return { day, daysAgo, name, amountCents, category, kind, planned };
-    });
 }
 
 function paydayOf(commitments: Commitment[]): string | null {
@@ -81,10 +54,9 @@ function paydayOf(commitments: Commitment[]): string | null {
 }
 
 function outlookOf(
-  { today, availableCents }: ForecastInput,
+  { today, availableCents, habits: { everydayCents } }: ForecastInput,
   payday: string | null,
   expected: ExpectedMovement[],
-  spendingOn: (daysAhead: number) => number,
 ): Outlook {
   const leftAfter = (last: string): number =>
     availableCents +
@@ -93,7 +65,10 @@ function outlookOf(
   let spent = 0;
   const line = Array.from({ length: LINE_DAYS + 1 }, (_, daysAhead) => {
     const day = addDays(today, daysAhead);
-    spent += daysAhead === 0 ? 0 : spendingOn(daysAhead);
+    spent +=
+      daysAhead === 0
+        ? 0
+        : (everydayCents[daysAhead % everydayCents.length] ?? 0);
     return { day, balanceCents: leftAfter(day) - Math.round(spent) };
   });
 

@@ -55,7 +55,3 @@ export function groupBy<Key>(
   }
   return groups;
 }
-
-export function oldestFirst(movements: Movement[]): Movement[] {
-  return movements.toSorted((a, b) => b.daysAgo - a.daysAgo);
-}

@@ -1,7 +1,7 @@
 import { dayOfMonthOf } from '../../time/days';
 import { byCounterparty } from './counterparties';
 import { isCommitment, type Series } from './evidence';
-import { amountGap, groupBy, oldestFirst, type Movement } from './movements';
+import { amountGap, groupBy, type Movement } from './movements';
 import { isOneBeat, rhythmOf } from './rhythm';
 
 type Split = (movements: Movement[]) => Movement[][];
@@ -41,7 +41,8 @@ function seriesAtCounterparty(all: Movement[]): Series[] {
       const series = asSeries(movements);
       if (series && isCommitment(series, rest.length)) {
         found.push(series);
-        rest = rest.filter(movement => !movements.includes(movement));
+        const taken = new Set(movements);
+        rest = rest.filter(movement => !taken.has(movement));
       }
     }
   }
@@ -78,43 +79,35 @@ function takesOver([first]: Movement[], { rhythm, last }: Series): boolean {
 function byAmountBand(widestGap: number): Split {
   return movements =>
     bands(
-      movements.toSorted((a, b) => a.amountCents - b.amountCents),
-      (a, b) => amountGap(a, b) > widestGap,
+      movements,
+      ({ amountCents }) => amountCents,
+      (a, b) => amountGap({ amountCents: a }, { amountCents: b }) > widestGap,
     );
 }
 
 function byDayOfMonth(movements: Movement[]): Movement[][] {
-  if (movements.length > BUSY_PAYMENTS) {
-    return [];
-  }
-  const days = [...groupBy(movements, ({ day }) => dayOfMonthOf(day))].sort(
-    ([a], [b]) => a - b,
-  );
-  return bands(
-    days.flatMap(([, sameDay]) => sameDay),
-    (a, b) =>
-      (dayOfMonthOf(b.day) - dayOfMonthOf(a.day) + LONGEST_MONTH) %
-        LONGEST_MONTH >
-      DAY_BAND_GAP,
-  );
+  return movements.length > BUSY_PAYMENTS
+    ? []
+    : bands(
+        movements,
+        ({ day }) => dayOfMonthOf(day),
+        (a, b) => (b - a + LONGEST_MONTH) % LONGEST_MONTH > DAY_BAND_GAP,
+      );
 }
 
-/** Cuts sorted movements wherever neighbours are apart. They form a ring: the 1st follows the 31st. */
+/** Cuts the movements wherever neighbouring values are apart. The values form a ring: the 1st follows the 31st. */
 function bands(
-  sorted: Movement[],
-  areApart: (a: Movement, b: Movement) => boolean,
+  movements: Movement[],
+  valueOf: (movement: Movement) => number,
+  areApart: (a: number, b: number) => boolean,
 ): Movement[][] {
-  const cuts: number[] = [];
-  sorted.forEach((movement, index) => {
-    if (areApart(sorted.at(index - 1) ?? movement, movement)) {
-      cuts.push(index);
-    }
-  });
-  return cuts.map((cut, index) =>
-    oldestFirst(
-      index + 1 < cuts.length
-        ? sorted.slice(cut, cuts[index + 1])
-        : [...sorted.slice(cut), ...sorted.slice(0, cuts[0])],
-    ),
+  const values = new Float64Array(new Set(movements.map(valueOf))).sort();
+  const starts = [...values].filter((value, index) =>
+    areApart(values.at(index - 1) ?? value, value),
   );
+  const byStart = groupBy(movements, movement => {
+    const value = valueOf(movement);
+    return starts.findLast(start => start <= value) ?? starts.at(-1);
+  });
+  return starts.map(start => byStart.get(start) ?? []);
 }
