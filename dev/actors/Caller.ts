@@ -30,7 +30,7 @@ export function assertionHeader(assertion: Assertion): Record<string, string> {
   };
 }
 
-function formOf(files: Record<string, Buffer>): FormData {
+export function formOf(files: Record<string, Buffer>): FormData {
   const form = new FormData();
   Object.entries(files).forEach(([field, bytes]) =>
     form.append(field, new Blob([bytes]), `${field}.jpg`),

@@ -8,7 +8,7 @@ export interface Outgoing {
   method: string;
   path: string;
   headers: Record<string, string>;
-  body?: string | FormData;
+  body?: string | Buffer | FormData;
 }
 
 export interface Incoming {

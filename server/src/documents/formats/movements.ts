@@ -1,6 +1,6 @@
-import { setImmediate } from 'node:timers/promises';
 import { tidyLine } from '@galet/contract/names';
 import type { Words } from '../../text/words';
+import { giveWay } from '../../time/turns';
 import type { StatementContent, StatementLine } from './content';
 
 export interface Movement extends StatementLine {
@@ -33,7 +33,7 @@ export async function* movementsOf(
   let balanceCents = openingCents;
   for await (const page of lines) {
     for (let start = 0; start < page.length; start += batchSize) {
-      await setImmediate();
+      await giveWay();
       yield page.slice(start, start + batchSize).map(line => {
         balanceCents += line.amountCents;
         return {

@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import { LOCALES, type Language } from '@galet/contract/language';
 import PDFDocument from 'pdfkit';
+import { giveWay } from '../../../time/turns';
 import { Sheet } from './Sheet';
 
 /** Draws a document. At each `yield`, finished pages leave and other requests get their turn. */
@@ -30,14 +30,14 @@ async function* render(
       if (finished) {
         yield finished;
       }
-      await setImmediate();
+      await giveWay();
     }
   } finally {
     await steps.return();
   }
-  await setImmediate();
+  await giveWay();
   pdf.flushPages();
-  await setImmediate();
+  await giveWay();
   pdf.end();
   yield* pdf;
 }
