@@ -27,3 +27,20 @@ test("a batch whose outcome is unknown is left to its senders' retries", async (
     [[[1, 2]]],
   ]);
 });
+
+test.each([
+  [12, [12]],
+  [64, [22, 22, 20]],
+  [1000, [256, 256, 256]],
+])(
+  '%i items that arrive together leave in order, first as %o',
+  async (count, sizes) => {
+    const commit = vi.fn(async (items: number[]) => items);
+    const line = new GroupCommit(commit, () => false);
+    const items = [...Array(count).keys()];
+    await Promise.all(items.map(item => line.submit(item)));
+    const batches = commit.mock.calls.map(([batch]) => batch);
+    expect(batches.slice(0, 3).map(batch => batch.length)).toEqual(sizes);
+    expect(batches.flat()).toEqual(items);
+  },
+);

@@ -1,6 +1,6 @@
 import { Socket } from 'node:net';
-import { setImmediate as endOfTurn } from 'node:timers/promises';
 import type pg from 'pg';
+import { endOfTurn } from '../time/turns';
 import { send, type Connection } from './prepared';
 
 const MOST_PER_LEASE = 16;

@@ -1,8 +1,10 @@
+import { sumOf } from '@galet/contract/money';
 import { refuseRequest } from '../http/refusals';
 import { LIMITS } from '../limits';
 
-const MAX_IN_FLIGHT = 2;
-const WORTH_OVERLAPPING = 20;
+const MAX_IN_FLIGHT = 3;
+/** A batch costs as much as a few items, so a smaller one does not start beside another. */
+const WORTH_OVERLAPPING = 10;
 const MAX_BATCH = 256;
 
 interface Waiting<Item, Result> {
@@ -14,8 +16,8 @@ interface Waiting<Item, Result> {
 /** Items that arrive while a batch is in flight form the next one, so one commit serves many and none waits for a timer. */
 export class GroupCommit<Item, Result> {
   private readonly queue: Waiting<Item, Result>[] = [];
-  private inFlight = 0;
-  private scheduled?: NodeJS.Immediate;
+  private readonly inFlight = new Set<Waiting<Item, Result>[]>();
+  private scheduled = false;
 
   constructor(
     private readonly commit: (items: Item[]) => Promise<Result[]>,
@@ -33,25 +35,40 @@ export class GroupCommit<Item, Result> {
     });
   }
 
-  /** Requests that have already arrived are read first, so they join the batch. */
+  /** Items submitted back to back all join the queue first. */
   private schedule(): void {
-    this.scheduled ??= setImmediate(() => {
-      this.scheduled = undefined;
-      void this.startBatch();
-    });
+    if (!this.scheduled) {
+      this.scheduled = true;
+      process.nextTick(() => {
+        this.scheduled = false;
+        for (let size; (size = this.nextSize()) > 0;) {
+          void this.start(this.queue.splice(0, size));
+        }
+      });
+    }
   }
 
-  /** A batch costs as much as six items, so a second one starts only when it is worth it. */
-  private async startBatch(): Promise<void> {
+  /** Batches of even size keep this process and the database busy at once. */
+  private nextSize(): number {
+    const waiting = this.queue.length;
     if (
-      this.inFlight === MAX_IN_FLIGHT ||
-      this.queue.length <= this.inFlight * WORTH_OVERLAPPING
+      this.inFlight.size === MAX_IN_FLIGHT ||
+      (this.inFlight.size > 0 && waiting < WORTH_OVERLAPPING)
     ) {
-      return;
+      return 0;
     }
-    this.inFlight++;
-    await this.run(this.queue.splice(0, MAX_BATCH));
-    this.inFlight--;
+    const all = waiting + sumOf([...this.inFlight], batch => batch.length);
+    const share = Math.max(Math.ceil(all / MAX_IN_FLIGHT), WORTH_OVERLAPPING);
+    return Math.min(
+      waiting - share < WORTH_OVERLAPPING ? waiting : share,
+      MAX_BATCH,
+    );
+  }
+
+  private async start(batch: Waiting<Item, Result>[]): Promise<void> {
+    this.inFlight.add(batch);
+    await this.run(batch);
+    this.inFlight.delete(batch);
     this.schedule();
   }
 

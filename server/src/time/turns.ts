@@ -8,7 +8,7 @@ export function endOfTurn(): Promise<void> {
 }
 
 const IDLE_TURN_MS = 0.25;
-const PAUSE_MS = 2;
+const PAUSE_MS = 1;
 
 /** Between the steps of long work: lets others run, and leaves them more room if there were any. */
 export async function giveWay(): Promise<void> {
