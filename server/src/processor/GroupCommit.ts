@@ -1,4 +1,3 @@
-import { sumOf } from '@galet/contract/money';
 import { refuseRequest } from '../http/refusals';
 import { LIMITS } from '../limits';
 
@@ -16,7 +15,7 @@ interface Waiting<Item, Result> {
 /** Items that arrive while a batch is in flight form the next one, so one commit serves many and none waits for a timer. */
 export class GroupCommit<Item, Result> {
   private readonly queue: Waiting<Item, Result>[] = [];
-  private readonly inFlight = new Set<Waiting<Item, Result>[]>();
+  private readonly inFlight = { batches: 0, items: 0 };
   private scheduled = false;
 
   constructor(
@@ -52,12 +51,12 @@ export class GroupCommit<Item, Result> {
   private nextSize(): number {
     const waiting = this.queue.length;
     if (
-      this.inFlight.size === MAX_IN_FLIGHT ||
-      (this.inFlight.size > 0 && waiting < WORTH_OVERLAPPING)
+      this.inFlight.batches === MAX_IN_FLIGHT ||
+      (this.inFlight.batches > 0 && waiting < WORTH_OVERLAPPING)
     ) {
       return 0;
     }
-    const all = waiting + sumOf([...this.inFlight], batch => batch.length);
+    const all = waiting + this.inFlight.items;
     const share = Math.max(Math.ceil(all / MAX_IN_FLIGHT), WORTH_OVERLAPPING);
     return Math.min(
       waiting - share < WORTH_OVERLAPPING ? waiting : share,
@@ -66,9 +65,11 @@ export class GroupCommit<Item, Result> {
   }
 
   private async start(batch: Waiting<Item, Result>[]): Promise<void> {
-    this.inFlight.add(batch);
+    this.inFlight.batches++;
+    this.inFlight.items += batch.length;
     await this.run(batch);
-    this.inFlight.delete(batch);
+    this.inFlight.batches--;
+    this.inFlight.items -= batch.length;
     this.schedule();
   }
 
