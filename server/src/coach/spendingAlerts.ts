@@ -74,8 +74,9 @@ async function unusualSpendAlerts(
   { db }: Reader,
   transactionIds: string[],
 ): Promise<NewAlert[]> {
-  const zone = sql.lit(TERMS.timeZone);
   const windowStart = sql`(spend.occurred_at - make_interval(hours => ${sql.lit(TERMS.unusualSpendDays * 24)}))`;
+  // Found by days, with one to spare, because converting between time zones is slow.
+  const firstDay = sql`date_trunc('month', (spend.day - ${sql.lit(TERMS.unusualSpendDays + 1)})::timestamp)`;
   const lessDebits = sql`
     select amount_cents, -1 from transactions
     where account_id = spend.account_id and category = spend.category and amount_cents < 0 and status <> 'failed'`;
@@ -93,8 +94,8 @@ async function unusualSpendAlerts(
       select sum(debit_cents) as earlier_cents, sum(debit_count) as earlier_count from (
         select debit_cents, debit_count from month_totals
         where account_id = spend.account_id and category = spend.category
-          and month >= to_char(${windowStart} at time zone ${zone}, 'YYYY-MM')
-        union all ${lessDebits} and occurred_at >= date_trunc('month', ${windowStart}, ${zone}) and occurred_at < ${windowStart}
+          and month >= to_char(${firstDay}, 'YYYY-MM')
+        union all ${lessDebits} and day >= ${firstDay} and occurred_at >= (${firstDay} - interval '1 day')::timestamptz and occurred_at < ${windowStart}
         union all ${lessDebits} and (occurred_at, id) >= (spend.occurred_at, spend.id)
       ) parts
     ) earlier

@@ -7,7 +7,7 @@ import type { QueuedJob, Worker } from './job';
 const POLL_MS = 2000;
 /** Of jobs that queue jobs: a payout ends a closing, whose own payout bounces, which alerts. */
 const LONGEST_CHAIN = 6;
-const GATHER_MS = 200;
+const GATHER_MS = 100;
 const BATCH_SIZE = { gathered: 50, single: 25 };
 
 const INSERT_JOBS = `
