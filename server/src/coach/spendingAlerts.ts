@@ -12,6 +12,7 @@ import { gatheredJobs } from '../jobs/job';
 import { SPENDING_CHANGED } from '../ledger/followUps';
 import { en, fr } from '../text/words';
 import { capName, CATEGORY_NAMES } from './categoryNames';
+import { unusualAmong, type UnusualSpend } from './unusualSpends';
 
 interface Finding {
   id: string;
@@ -69,39 +70,14 @@ async function capAlerts(
   });
 }
 
-/** The earlier debits are the monthly totals since the window's first month, less the rows outside the window. */
 async function unusualSpendAlerts(
   { db }: Reader,
   transactionIds: string[],
 ): Promise<NewAlert[]> {
-  const windowStart = sql`(spend.occurred_at - make_interval(hours => ${sql.lit(TERMS.unusualSpendDays * 24)}))`;
-  // Found by days, with one to spare, because converting between time zones is slow.
-  const firstDay = sql`date_trunc('month', (spend.day - ${sql.lit(TERMS.unusualSpendDays + 1)})::timestamp)`;
-  const lessDebits = sql`
-    select amount_cents, -1 from transactions
-    where account_id = spend.account_id and category = spend.category and amount_cents < 0 and status <> 'failed'`;
-  const { rows } = await sql<
-    Finding & {
-      category: SpendingCategory;
-      merchant: string;
-      earlierCents: number;
-      earlierCount: number;
-    }
-  >`
-    select id, customer_id, merchant, category, -amount_cents as amount_cents, to_char(day, 'YYYY-MM') as month,
-      earlier.*, ${SETTINGS}
-    from transactions spend, lateral (
-      select sum(debit_cents) as earlier_cents, sum(debit_count) as earlier_count from (
-        select debit_cents, debit_count from month_totals
-        where account_id = spend.account_id and category = spend.category
-          and month >= to_char(${firstDay}, 'YYYY-MM')
-        union all ${lessDebits} and day >= ${firstDay} and occurred_at >= (${firstDay} - interval '1 day')::timestamptz and occurred_at < ${windowStart}
-        union all ${lessDebits} and (occurred_at, id) >= (spend.occurred_at, spend.id)
-      ) parts
-    ) earlier
-    where id = ${anyOf(transactionIds)} and status <> 'failed' and kind <> 'fee' and earlier_count > 0
-      and -amount_cents * earlier_count::numeric > earlier_cents * ${sql.lit(TERMS.unusualSpendFactor)}
-    order by id`.execute(db);
+  const { rows } = await sql<Finding & UnusualSpend>`
+    select *, ${SETTINGS} from (${unusualAmong(transactionIds)}) unusual order by id`.execute(
+    db,
+  );
 
   return rows
     .filter(spend => alertSettingsOf(spend).coach.unusual_spend)

@@ -3,7 +3,7 @@ import { LIMITS } from '../limits';
 
 const MAX_IN_FLIGHT = 3;
 /** A batch costs as much as a few items, so a smaller one does not start beside another. */
-const WORTH_OVERLAPPING = 10;
+const WORTH_OVERLAPPING = 14;
 const MAX_BATCH = 256;
 
 interface Waiting<Item, Result> {
