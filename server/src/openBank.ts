@@ -1,7 +1,7 @@
 import { CHORES, WORKERS } from './background';
 import type { Bank, Outside } from './bank';
 import { alone } from './db/alone';
-import { learnColumnTypes } from './db/bulk';
+import { learnColumnTypes } from './db/columns';
 import { migrate } from './db/migrate';
 import { sharedConnection } from './db/pipelining';
 import { createPool } from './db/pool';
@@ -32,7 +32,7 @@ export async function openBank(
     send,
     db: queryBuilderOn(send),
     jobs: new JobQueue(databaseUrl, WORKERS, () => bank),
-    live: new LiveBus(databaseUrl, pool),
+    live: new LiveBus(databaseUrl),
     get now() {
       return clock.now();
     },
@@ -42,10 +42,10 @@ export async function openBank(
       await pool.end();
     },
   };
-  await learnColumnTypes(bank.db);
   await enlistChores(bank, CHORES);
   // Two processes that create the same queues at once deadlock.
   await alone(pool, 'job queues', () => bank.jobs.start());
+  await learnColumnTypes(bank.db);
   await bank.live.start();
   return bank;
 }

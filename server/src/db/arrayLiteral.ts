@@ -18,15 +18,13 @@ function element(value: unknown): string {
   if (value === null || value === undefined) {
     return 'NULL';
   }
-  if (typeof value !== 'object') {
-    return typeof value === 'string' ? quoted(value) : String(value);
+  if (typeof value === 'number') {
+    return String(value);
   }
-  return value instanceof Date
-    ? instantText(value)
-    : quoted(JSON.stringify(value));
+  return value instanceof Date ? instantText(value) : quoted(String(value));
 }
 
-/** A PostgreSQL array, whose objects are JSON. The driver's own takes three times as long. */
+/** A PostgreSQL array. The driver's own encoder takes about twice as long. */
 export function arrayLiteral(values: readonly unknown[]): string {
   return `{${values.map(element).join()}}`;
 }

@@ -6,6 +6,7 @@ import type { CardTables } from '../cards/tables';
 import type { CoachTables } from '../coach/tables';
 import type { CustomerTables } from '../customers/tables';
 import type { DebitTables } from '../debits/tables';
+import type { JobTables } from '../jobs/insertJobs';
 import type { LedgerTables } from '../ledger/tables';
 import type { OnboardingTables } from '../onboarding/tables';
 import type { PlanTables } from '../plans/tables';
@@ -24,6 +25,7 @@ export interface Tables
     CoachTables,
     CustomerTables,
     DebitTables,
+    JobTables,
     LedgerTables,
     OnboardingTables,
     PlanTables,

@@ -2,7 +2,7 @@ import pg from 'pg';
 import type { Topic } from '@galet/contract/topics';
 import type { Bank, Tx } from '../bank';
 import type { QueuedJob } from '../jobs/job';
-import { insertJobs } from '../jobs/JobQueue';
+import { insertJobs } from '../jobs/insertJobs';
 import { newId } from './ids';
 import { Pipeline } from './Pipeline';
 import { queryBuilderOn } from './queryBuilder';
@@ -58,9 +58,7 @@ async function attempt<Result>(
         jobs.push({ id: job.idOf?.(data) ?? newId(), name: job.name, data }),
       announce: (audience, ...topics) => changes.push([audience, topics]),
     });
-    if (jobs.length > 0) {
-      pipeline.write(insertJobs(jobs));
-    }
+    insertJobs(jobs).forEach(write => pipeline.write(write));
     await pipeline.commit();
     bank.jobs.wake(jobs);
     changes.forEach(([audience, topics]) =>

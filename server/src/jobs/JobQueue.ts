@@ -1,7 +1,5 @@
 import PgBoss from 'pg-boss';
 import type { Bank } from '../bank';
-import { arrayLiteral } from '../db/arrayLiteral';
-import type { TableWrite } from '../db/statements';
 import type { QueuedJob, Worker } from './job';
 
 const POLL_MS = 2000;
@@ -9,22 +7,6 @@ const POLL_MS = 2000;
 const LONGEST_CHAIN = 6;
 const GATHER_MS = 100;
 const BATCH_SIZE = { gathered: 50, single: 25 };
-
-const INSERT_JOBS = `
-  insert into pgboss.job (id, name, data, retry_limit, retry_delay, retry_backoff, expire_in)
-  select unnest($1::uuid[]), unnest($2::text[]), unnest($3::jsonb[]), 25, 1, true, interval '15 seconds'
-  on conflict do nothing`;
-
-/** pg-boss takes jobs by a plain insert too, which costs half of its own. */
-export function insertJobs(jobs: QueuedJob[]): TableWrite {
-  return {
-    table: 'jobs',
-    sql: INSERT_JOBS,
-    parameters: (['id', 'name', 'data'] as const).map(field =>
-      arrayLiteral(jobs.map(job => job[field])),
-    ),
-  };
-}
 
 interface Lane {
   worker: Worker;

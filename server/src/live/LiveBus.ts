@@ -24,10 +24,7 @@ export class LiveBus extends EventEmitter<LiveEvents> {
   private reconnecting?: NodeJS.Timeout;
   private listener?: pg.Client;
 
-  constructor(
-    private readonly databaseUrl: string,
-    private readonly pool: pg.Pool,
-  ) {
+  constructor(private readonly databaseUrl: string) {
     super();
   }
 
@@ -35,6 +32,7 @@ export class LiveBus extends EventEmitter<LiveEvents> {
     const listener = new pg.Client({
       connectionString: this.databaseUrl,
       keepAlive: true,
+      pipeline: true,
     });
     this.listener = listener;
     listener.on('notification', ({ payload = '[]' }) => {
@@ -60,10 +58,10 @@ export class LiveBus extends EventEmitter<LiveEvents> {
   }
 
   async stop(): Promise<void> {
+    await this.send();
     const { listener } = this;
     this.listener = undefined;
     clearTimeout(this.reconnecting);
-    await this.send();
     clearTimeout(this.sending);
     await listener?.end();
   }
@@ -95,8 +93,8 @@ export class LiveBus extends EventEmitter<LiveEvents> {
         ),
       );
     }
-    await this.pool
-      .query('select pg_notify($1, payload) from unnest($2::text[]) payload', [
+    await this.listener
+      ?.query('select pg_notify($1, payload) from unnest($2::text[]) payload', [
         CHANNEL,
         payloads,
       ])
