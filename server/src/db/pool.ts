@@ -27,7 +27,7 @@ export function createPool(connectionString: string, max: number): pg.Pool {
     keepAlive: true,
     options: PLANNER_OPTIONS,
     // A new connection has every statement to plan again.
-    idleTimeoutMillis: 0,
+    idleTimeoutMillis: 120_000,
     connectionTimeoutMillis: 10_000,
     idle_in_transaction_session_timeout: 60_000,
   });
