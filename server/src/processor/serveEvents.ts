@@ -41,7 +41,7 @@ export async function serveProcessorEvents(
     '/processor/events',
     { config: { swaggerTransform }, childLoggerFactory: logger => logger },
     async ({ body = '', headers }): Promise<EventAnswer> => {
-      // Checked back to back, with their code still in the CPU's cache, events take half the time.
+      // Events cost less when they are checked back to back than between socket reads.
       await endOfTurn();
       const fault = signer.faultOf(body, headers);
       if (fault) {
