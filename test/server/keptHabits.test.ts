@@ -4,6 +4,7 @@ import type { TestCustomer } from '../support/TestCustomer';
 
 const BAKERY = { merchant: 'Boulangerie', mcc: '5462' };
 const CLIMBING = { merchant: 'Salle d’escalade', mcc: '7997' };
+const POOL = { merchant: 'Piscine', mcc: '7997' };
 
 const backend = fakeBackend();
 let customer: TestCustomer;
@@ -15,6 +16,7 @@ beforeAll(async () => {
     await backend.goTo(`2027-${month}-26`);
     await customer.receive(2000_00, 'Atelier', 'Salaire');
     await customer.buy(45_00, CLIMBING);
+    await customer.buy(20_00, POOL);
     await Promise.all(
       Array.from({ length: 70 }, (_, n) => customer.buy(2_00 + n, BAKERY)),
     );
@@ -49,6 +51,13 @@ test('an everyday purchase moves the forecast without the history being read', a
 test.each<[string, () => Promise<unknown>]>([
   ['the salary', () => customer.receive(2000_00, 'Atelier', 'Salaire')],
   ['a recurring card payment', () => customer.buy(45_00, CLIMBING)],
+  [
+    'a recurring payment and its refund, which cancel out',
+    async () => {
+      const { paymentId } = await customer.buy(20_00, POOL);
+      await customer.card('refund', 20_00, { ...POOL, paymentId });
+    },
+  ],
   [
     'the reversal of an earlier day’s hold',
     () => customer.card('reversal', 7_00, { paymentId: hotelHold }),

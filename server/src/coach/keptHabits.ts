@@ -20,6 +20,8 @@ const MOVEMENTS_WORTH_KEEPING = 200;
 interface Past {
   /** By category, over the whole history. */
   netCents: Partial<Record<Category, number>>;
+  /** It tells of a payment whose refund has cancelled it out. */
+  debitCount: number;
   movements: PastMovement[];
 }
 
@@ -32,10 +34,10 @@ async function readPast(
   today: string,
   days: number,
 ): Promise<Past> {
-  const { rows } = await sql<Columns & Pick<Past, 'netCents'>>`
+  const { rows } = await sql<Columns & Omit<Past, 'movements'>>`
     select * from (
-      select coalesce(json_object_agg(category, cents), '{}') as net_cents from (
-        select category, sum(net_cents) as cents from month_totals
+      select coalesce(json_object_agg(category, cents), '{}') as net_cents, coalesce(sum(debits), 0) as debit_count from (
+        select category, sum(net_cents) as cents, sum(debit_count) as debits from month_totals
         where account_id = ${accountId} and month >= ${monthOf(addDays(today, -HISTORY_DAYS))} group by category
       ) categories
     ) totals, (
@@ -54,6 +56,7 @@ async function readPast(
   const [past] = rows as [(typeof rows)[number]];
   return {
     netCents: past.netCents,
+    debitCount: past.debitCount,
     movements: past.day.map((day, at) => ({
       day,
       name: past.name[at],
@@ -69,10 +72,13 @@ async function readPast(
 function basisOf(habits: Habits, past: Past, today: string): string {
   const netCents = { ...past.netCents, savings: 0 };
   const todays = past.movements.filter(({ day }) => day === today);
-  for (const { category, amountCents } of unremarkable(todays, habits)) {
+  const purchases = unremarkable(todays, habits).filter(
+    ({ amountCents }) => amountCents < 0,
+  );
+  for (const { category, amountCents } of purchases) {
     netCents[category] = (netCents[category] ?? 0) - amountCents;
   }
-  return `${today} ${CATEGORIES.map(category => netCents[category] ?? 0)}`;
+  return `${today} ${past.debitCount - purchases.length} ${CATEGORIES.map(category => netCents[category] ?? 0)}`;
 }
 
 /** A long history is read once a day, and again only when something that matters has happened. */
