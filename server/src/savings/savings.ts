@@ -19,13 +19,8 @@ import { accruedCentsUntil, rateOn } from './interest';
 import { moveWhatFits, payInterest, roomCents } from './moves';
 import { refuse } from './refusals';
 
-type Standing = Pick<
-  Account,
-  'id' | 'customerId' | 'iban' | 'planCode' | 'balanceCents' | 'interestBasis'
->;
-
 function presentSavings(
-  savings: Standing,
+  savings: Account,
   auto: SavingsAccount['auto'],
   now: Date,
 ): SavingsAccount {
@@ -171,7 +166,7 @@ export async function setAutoSaving(
   auto: AutoSaving | null,
 ): Promise<SavingsAccount> {
   await lockSavings(tx, customerId);
-  const before = (await savingsOf(tx, customerId)).auto;
+  const before = await autoSavingOf(tx, customerId);
   // A new amount for the same day leaves that day's run in place.
   const keepsItsDay = before?.dayOfMonth === auto?.dayOfMonth;
   await tx.db
